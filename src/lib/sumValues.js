@@ -1,0 +1,3 @@
+export function sumValues(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
