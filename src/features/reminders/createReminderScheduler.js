@@ -1,0 +1,103 @@
+import { toDay, toLocalDate } from '../../lib/calendarDate';
+import { createTaskQueue } from '../../lib/createTaskQueue';
+import { listWrittenDays } from '../journal/journalRepository';
+import { loadTimelines } from '../occurrences/occurrenceQueries';
+import { getSettings, saveNotificationIds } from '../settings/settingsRepository';
+import { getReminderWindowLastDate, planReminders } from './planReminders';
+import { createReminderId } from './reminderId';
+
+const INITIAL_STATUS = {
+  permission: null,
+  hasEnabledReminders: false,
+  // True when reminders are switched on in the app but none could be scheduled.
+  isBlocked: false,
+  lastReminderDate: null,
+  isTruncated: false,
+};
+
+async function loadReminderSources(connection, today) {
+  const lastDate = getReminderWindowLastDate(today);
+  return {
+    timelines: await loadTimelines(connection, { firstDate: today, lastDate, today }),
+    writtenDays: await listWrittenDays(connection, toDay(today), toDay(lastDate)),
+    settings: await getSettings(connection),
+  };
+}
+
+/** Returns the OS ids by schedule id or "journal", or null after a failure, with none pending. */
+async function scheduleReminders(notifier, reminders) {
+  const notificationIds = {};
+  try {
+    for (const reminder of reminders) {
+      const { scheduleId, fireDate, title, body } = reminder;
+      const osId = await notifier.schedule(createReminderId(reminder), fireDate, title, body, {
+        canMarkDone: scheduleId !== null,
+      });
+      const key = scheduleId ?? 'journal';
+      notificationIds[key] = [...(notificationIds[key] ?? []), osId];
+    }
+    return notificationIds;
+  } catch {
+    await notifier.cancelAll();
+    return null;
+  }
+}
+
+async function replaceReminders({ database, notifier, clock }) {
+  const today = toLocalDate(clock.getNow());
+  // Read before cancelling, so that a failed read leaves the pending reminders in place.
+  const sources = await database.read((connection) => loadReminderSources(connection, today));
+  await notifier.cancelAll();
+
+  const permission = await notifier.getPermissionStatus();
+  const { reminders, isTruncated } = planReminders({ ...sources, today, now: clock.getNow() });
+  const notificationIds =
+    permission === 'granted' ? await scheduleReminders(notifier, reminders) : null;
+  // Nothing reads the ids back to cancel a reminder, so a failed write here changes no behaviour.
+  await database
+    .write((connection) => saveNotificationIds(connection, notificationIds ?? {}))
+    .catch(() => {});
+
+  const hasEnabledReminders =
+    sources.settings.journalReminderOn ||
+    sources.timelines.some(({ schedule }) => schedule.reminderOn);
+  const isScheduled = notificationIds !== null && reminders.length > 0;
+  return {
+    permission,
+    hasEnabledReminders,
+    isBlocked: hasEnabledReminders && notificationIds === null,
+    lastReminderDate: isScheduled ? toLocalDate(reminders.at(-1).fireDate) : null,
+    isTruncated: isScheduled && isTruncated,
+  };
+}
+
+/** Keeps the OS's pending notifications equal to the plan, and publishes the outcome as a status. */
+export function createReminderScheduler(dependencies) {
+  const enqueueTask = createTaskQueue();
+  const listeners = new Set();
+  let status = INITIAL_STATUS;
+  let waitingRebuild = null;
+
+  async function runRebuild() {
+    waitingRebuild = null;
+    try {
+      status = await replaceReminders(dependencies);
+    } catch {
+      status = { ...status, isBlocked: status.hasEnabledReminders, lastReminderDate: null };
+    }
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    /** Never rejects. Calls made while a rebuild is waiting for its turn share that rebuild. */
+    rebuildReminders() {
+      waitingRebuild ??= enqueueTask(runRebuild);
+      return waitingRebuild;
+    },
+    getStatus: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
