@@ -1,0 +1,11 @@
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
+/** Removes the push entitlement that expo-notifications adds. Local notifications need none. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+module.exports = withoutPushEntitlement;
