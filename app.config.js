@@ -1,4 +1,7 @@
 const { version } = require('./package.json');
+const withAndroidAccentColor = require('./plugins/withAndroidAccentColor');
+const withDatabaseBackupExclusion = require('./plugins/withDatabaseBackupExclusion');
+const withoutPushEntitlement = require('./plugins/withoutPushEntitlement');
 const { colors } = require('./src/theme/tokens');
 
 // A development build needs INTERNET to reach Metro. Its identifier differs from the release
@@ -27,6 +30,7 @@ module.exports = {
   backgroundColor: colors.background,
   primaryColor: colors.accent,
   icon: './assets/icon.png',
+  updates: { enabled: false },
   ios: {
     bundleIdentifier: applicationId,
     buildNumber: '1',
@@ -49,7 +53,7 @@ module.exports = {
   },
   plugins: [
     // Mods run in reverse order, so this plugin must precede the one that adds the entitlement.
-    './plugins/withoutPushEntitlement',
+    withoutPushEntitlement,
     ['expo-notifications', { icon: './assets/notification-icon.png', color: colors.accentDeep }],
     [
       'expo-audio',
@@ -61,7 +65,7 @@ module.exports = {
     ],
     // Without scene support, a build made with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    './plugins/withDatabaseBackupExclusion',
-    './plugins/withAndroidAccentColor',
+    withDatabaseBackupExclusion,
+    withAndroidAccentColor,
   ],
 };
