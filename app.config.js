@@ -1,7 +1,4 @@
 const { version } = require('./package.json');
-const withAndroidAccentColor = require('./plugins/withAndroidAccentColor');
-const withDatabaseBackupExclusion = require('./plugins/withDatabaseBackupExclusion');
-const withoutPushEntitlement = require('./plugins/withoutPushEntitlement');
 const { colors } = require('./src/theme/tokens');
 
 // A development build needs INTERNET to reach Metro. Its identifier differs from the release
@@ -53,7 +50,7 @@ module.exports = {
   },
   plugins: [
     // Mods run in reverse order, so this plugin must precede the one that adds the entitlement.
-    withoutPushEntitlement,
+    './plugins/withoutPushEntitlement',
     ['expo-notifications', { icon: './assets/notification-icon.png', color: colors.accentDeep }],
     [
       'expo-audio',
@@ -65,7 +62,7 @@ module.exports = {
     ],
     // Without scene support, a build made with Xcode 27 crashes at launch.
     ['expo-build-properties', { ios: { enableSceneSupport: true } }],
-    withDatabaseBackupExclusion,
-    withAndroidAccentColor,
+    './plugins/withDatabaseBackupExclusion',
+    './plugins/withAndroidAccentColor',
   ],
 };
