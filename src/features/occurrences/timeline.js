@@ -2,44 +2,40 @@ import { toDay } from '../../lib/calendarDate';
 import { getPauseState } from '../schedules/pauses';
 import { listRecurrenceDays } from '../schedules/recurrence';
 
-function markPlannedDays({ firstDay, lastDay, statuses }, { schedule, revisions }, todayDay) {
+function markDays({ firstDay, statuses }, days, status) {
+  // Runs once per day of history. Without a JIT, for...of costs several times an indexed loop.
+  for (let index = 0, count = days.length; index < count; index += 1) {
+    statuses[days[index] - firstDay] = status;
+  }
+}
+
+/** Gives `status` to the days of a range that have an occurrence. */
+function markOccurrences({ firstDay, lastDay, statuses }, rangeFirstDay, rangeLastDay, status) {
+  const lastIndex = Math.min(lastDay, rangeLastDay) - firstDay;
+  for (let index = Math.max(0, rangeFirstDay - firstDay); index <= lastIndex; index += 1) {
+    if (statuses[index]) {
+      statuses[index] = status;
+    }
+  }
+}
+
+/** Marks every planned day as missed. The later steps correct the days that were not. */
+function markPlannedDays(timeline, { schedule, revisions }) {
+  const { firstDay, lastDay, statuses } = timeline;
   let ruleFirstDay = Math.max(firstDay, toDay(schedule.startDate));
   // A revision applies before its `endDate`; the schedule holds the rule after the last one.
   for (const rule of [...revisions, schedule]) {
     const ruleLastDay = rule.endDate ? Math.min(lastDay, toDay(rule.endDate) - 1) : lastDay;
-    for (const day of listRecurrenceDays(rule, ruleFirstDay, ruleLastDay)) {
-      if (day < todayDay) {
-        statuses[day - firstDay] = 'missed';
-      } else {
-        statuses[day - firstDay] = day === todayDay ? 'due' : 'upcoming';
-      }
+    if (ruleLastDay < ruleFirstDay) {
+      continue;
     }
-    ruleFirstDay = Math.max(ruleFirstDay, ruleLastDay + 1);
-  }
-}
-
-function markSkippedDays({ firstDay, statuses }, skippedDays) {
-  for (const day of skippedDays) {
-    if (statuses[day - firstDay]) {
-      statuses[day - firstDay] = 'skipped';
+    if (rule.recurrence === 'daily') {
+      // One native call replaces listing and marking thousands of days.
+      statuses.fill('missed', ruleFirstDay - firstDay, ruleLastDay - firstDay + 1);
+    } else {
+      markDays(timeline, listRecurrenceDays(rule, ruleFirstDay, ruleLastDay), 'missed');
     }
-  }
-}
-
-function markPausedDays({ firstDay, lastDay, statuses }, pauses) {
-  for (const { startDate, endDate } of pauses) {
-    const pauseLastDay = endDate ? Math.min(lastDay, toDay(endDate) - 1) : lastDay;
-    for (let day = Math.max(firstDay, toDay(startDate)); day <= pauseLastDay; day += 1) {
-      if (statuses[day - firstDay]) {
-        statuses[day - firstDay] = 'paused';
-      }
-    }
-  }
-}
-
-function markDoneDays({ firstDay, statuses }, doneDays) {
-  for (const day of doneDays) {
-    statuses[day - firstDay] = 'done';
+    ruleFirstDay = ruleLastDay + 1;
   }
 }
 
@@ -51,17 +47,25 @@ function markDoneDays({ firstDay, statuses }, doneDays) {
 export function buildTimeline(history, { firstDate, lastDate, today }) {
   const firstDay = Math.max(toDay(firstDate), history.earliestDay);
   const lastDay = toDay(lastDate);
+  const todayDay = toDay(today);
   const timeline = {
     schedule: { ...history.schedule, ...getPauseState(history.pauses, today) },
     firstDay,
     lastDay,
     includesFirstOccurrence: firstDay === history.earliestDay,
-    statuses: new Array(lastDay - firstDay + 1).fill(null),
+    // Empty when the schedule begins after `lastDate`.
+    statuses: new Array(Math.max(0, lastDay - firstDay + 1)).fill(null),
   };
-  markPlannedDays(timeline, history, toDay(today));
-  markSkippedDays(timeline, history.skippedDays);
-  markPausedDays(timeline, history.pauses);
-  markDoneDays(timeline, history.doneDays);
+  markPlannedDays(timeline, history);
+  markOccurrences(timeline, todayDay, todayDay, 'due');
+  markOccurrences(timeline, todayDay + 1, lastDay, 'upcoming');
+  for (const day of history.skippedDays) {
+    markOccurrences(timeline, day, day, 'skipped');
+  }
+  for (const { startDate, endDate } of history.pauses) {
+    markOccurrences(timeline, toDay(startDate), endDate ? toDay(endDate) - 1 : lastDay, 'paused');
+  }
+  markDays(timeline, history.doneDays, 'done');
   return timeline;
 }
 

@@ -1,25 +1,34 @@
 const INITIAL_LOOK_BACK_DAYS = 32;
 const LOOK_BACK_GROWTH_FACTOR = 4;
 
+function countDoneDays(statuses, startIndex, endIndex) {
+  let doneCount = 0;
+  for (let index = startIndex; index < endIndex; index += 1) {
+    if (statuses[index] === 'done') {
+      doneCount += 1;
+    }
+  }
+  return doneCount;
+}
+
 /**
  * `statuses` has one entry per day, oldest first, ending today. 'done' extends a streak, 'missed'
  * ends it, and any other value does neither.
  */
 export function calculateStreaks(statuses) {
-  let current = 0;
   let longest = 0;
-  for (let index = 0; index < statuses.length; index += 1) {
-    const status = statuses[index];
-    if (status === 'done') {
-      current += 1;
-      if (current > longest) {
-        longest = current;
-      }
-    } else if (status === 'missed') {
-      current = 0;
+  let startIndex = 0;
+  let missedIndex = statuses.indexOf('missed');
+  while (missedIndex !== -1) {
+    // Most ranges between two misses are too short to hold a longer streak, and are not counted.
+    if (missedIndex - startIndex > longest) {
+      longest = Math.max(longest, countDoneDays(statuses, startIndex, missedIndex));
     }
+    startIndex = missedIndex + 1;
+    missedIndex = statuses.indexOf('missed', startIndex);
   }
-  return { current, longest };
+  const current = countDoneDays(statuses, startIndex, statuses.length);
+  return { current, longest: Math.max(longest, current) };
 }
 
 /** Streaks of consecutive calendar days. `activeDays` is ascending. Today cannot be missed yet. */
@@ -27,10 +36,8 @@ export function calculateDailyStreaks(activeDays, todayDay) {
   const firstDay = Math.min(activeDays[0] ?? todayDay, todayDay);
   const statuses = new Array(todayDay - firstDay).fill('missed');
   statuses.push('due');
-  for (const day of activeDays) {
-    if (day <= todayDay) {
-      statuses[day - firstDay] = 'done';
-    }
+  for (let index = 0; activeDays[index] <= todayDay; index += 1) {
+    statuses[activeDays[index] - firstDay] = 'done';
   }
   return calculateStreaks(statuses);
 }
@@ -47,10 +54,14 @@ export function* generateLookBackDays(todayDay) {
 
 /** `listActiveDays(firstDay, lastDay)` resolves to the ascending active days of that range. */
 export async function loadCurrentDailyStreak(listActiveDays, todayDay) {
+  let activeDays = [];
+  let lastUnreadDay = todayDay;
   for (const firstDay of generateLookBackDays(todayDay)) {
-    const { current } = calculateDailyStreaks(await listActiveDays(firstDay, todayDay), todayDay);
+    activeDays = (await listActiveDays(firstDay, lastUnreadDay)).concat(activeDays);
+    const { current } = calculateDailyStreaks(activeDays, todayDay);
     if (current < todayDay - firstDay) {
       return current;
     }
+    lastUnreadDay = firstDay - 1;
   }
 }
