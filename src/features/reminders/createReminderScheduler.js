@@ -24,35 +24,41 @@ async function loadReminderSources(connection, today) {
   };
 }
 
-/** Returns the OS ids by schedule id or "journal", or null after a failure, with none pending. */
+/** Returns the OS ids by schedule id or "journal". */
 async function scheduleReminders(notifier, reminders) {
   const notificationIds = {};
+  for (const reminder of reminders) {
+    const { scheduleId, fireDate, title, body } = reminder;
+    const osId = await notifier.schedule(createReminderId(reminder), fireDate, title, body, {
+      canMarkDone: scheduleId !== null,
+    });
+    const key = scheduleId ?? 'journal';
+    notificationIds[key] = [...(notificationIds[key] ?? []), osId];
+  }
+  return notificationIds;
+}
+
+/** `notificationIds` is null without permission or after a failure, and then none is pending. */
+async function replaceNotifications(notifier, reminders) {
+  let permission = null;
   try {
-    for (const reminder of reminders) {
-      const { scheduleId, fireDate, title, body } = reminder;
-      const osId = await notifier.schedule(createReminderId(reminder), fireDate, title, body, {
-        canMarkDone: scheduleId !== null,
-      });
-      const key = scheduleId ?? 'journal';
-      notificationIds[key] = [...(notificationIds[key] ?? []), osId];
-    }
-    return notificationIds;
-  } catch {
     await notifier.cancelAll();
-    return null;
+    permission = await notifier.getPermissionStatus();
+    const isGranted = permission === 'granted';
+    const notificationIds = isGranted ? await scheduleReminders(notifier, reminders) : null;
+    return { permission, notificationIds };
+  } catch {
+    // The null ids report the failure, also when cancelling is what fails.
+    await notifier.cancelAll().catch(() => {});
+    return { permission, notificationIds: null };
   }
 }
 
 async function replaceReminders({ database, notifier, clock }) {
   const today = toLocalDate(clock.getNow());
-  // Read before cancelling, so that a failed read leaves the pending reminders in place.
   const sources = await database.read((connection) => loadReminderSources(connection, today));
-  await notifier.cancelAll();
-
-  const permission = await notifier.getPermissionStatus();
   const { reminders, isTruncated } = planReminders({ ...sources, today, now: clock.getNow() });
-  const notificationIds =
-    permission === 'granted' ? await scheduleReminders(notifier, reminders) : null;
+  const { permission, notificationIds } = await replaceNotifications(notifier, reminders);
   // Nothing reads the ids back to cancel a reminder, so a failed write here changes no behaviour.
   await database
     .write((connection) => saveNotificationIds(connection, notificationIds ?? {}))
@@ -80,11 +86,8 @@ export function createReminderScheduler(dependencies) {
 
   async function runRebuild() {
     waitingRebuild = null;
-    try {
-      status = await replaceReminders(dependencies);
-    } catch {
-      status = { ...status, isBlocked: status.hasEnabledReminders, lastReminderDate: null };
-    }
+    // A failed read leaves the pending reminders in place, so the previous status still holds.
+    status = await replaceReminders(dependencies).catch(() => status);
     listeners.forEach((listener) => listener());
   }
 
