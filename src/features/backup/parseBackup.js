@@ -8,7 +8,7 @@ const RECORDS_PER_PROGRESS_STEP = 1000;
 const MAX_QUOTED_LENGTH = 40;
 const NOT_A_BACKUP_MESSAGE = "This file isn't a Keepup backup. Look for one named keepup-backup.";
 
-const headerSchema = v.object({ exportedAt: timestampSchema });
+const headerSchema = v.object({ exportedAt: timestampSchema, settings: v.unknown() });
 
 /** Its message is written for the player. */
 export class InvalidBackupError extends Error {
@@ -151,6 +151,7 @@ export async function readBackupFile(file, onProgress) {
     }
     return await parseBackup(await file.readText(), onProgress);
   } finally {
-    await file.deleteCopy();
+    // The OS clears its cache in time, so a copy that stays must not replace the outcome.
+    await file.deleteCopy().catch(() => {});
   }
 }
