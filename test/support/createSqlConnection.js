@@ -3,6 +3,14 @@ import initSqlJs from 'sql.js';
 
 let sqlJsPromise;
 
+function toRowObject(columnNames, values) {
+  const row = {};
+  for (let index = 0; index < columnNames.length; index += 1) {
+    row[columnNames[index]] = values[index];
+  }
+  return row;
+}
+
 /** Opens an in-memory SQLite database behind the async methods of expo-sqlite that the app uses. */
 export async function createSqlConnection() {
   sqlJsPromise ??= initSqlJs();
@@ -13,9 +21,12 @@ export async function createSqlConnection() {
     const statement = database.prepare(sql);
     try {
       statement.bind(parameters);
+      // Column names are read once per statement, as expo-sqlite does. getAsObject() would read
+      // them for every row.
+      const columnNames = statement.getColumnNames();
       const rows = [];
       while (rows.length < maxRowCount && statement.step()) {
-        rows.push(statement.getAsObject());
+        rows.push(toRowObject(columnNames, statement.get()));
       }
       return rows;
     } finally {
