@@ -14,11 +14,11 @@ const BASE_TOPIC_DEPENDENCIES = {
   categories: [],
   streaks: [],
   schedules: ['categories', 'streaks'],
-  completions: ['categories', 'streaks'],
+  completions: ['categories', 'streaks', 'settings'],
   journal: ['categories', 'streaks'],
   goals: ['categories', 'streaks'],
   settings: ['categories', 'streaks'],
-  occurrences: ['categories', 'streaks', 'schedules', 'completions'],
+  occurrences: ['categories', 'streaks', 'schedules', 'completions', 'settings'],
 };
 
 function listSubdirectories(directory) {

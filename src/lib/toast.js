@@ -21,6 +21,10 @@ export function showError(message) {
   });
 }
 
+export function showShareError() {
+  showError("Couldn't share the file, try again");
+}
+
 export function hideToast() {
   Toast.hide();
 }

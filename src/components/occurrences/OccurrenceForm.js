@@ -1,0 +1,39 @@
+import { useEffect } from 'react';
+
+import { useUpdateCompletion } from '../../features/completions/completionHooks';
+import { occurrenceFormSchema } from '../../features/completions/completionSchema';
+import { useCompleteOccurrence } from '../../features/occurrences/occurrenceHooks';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { Button } from '../Button';
+import { NoteField } from '../forms/NoteField';
+import { MinutesStepper } from './MinutesStepper';
+
+/** Logs the occurrence, or edits its completion. */
+export function OccurrenceForm({ occurrence, onDirtyChange, onSaved }) {
+  const { schedule, date, completion } = occurrence;
+  const completeMutation = useCompleteOccurrence();
+  const updateMutation = useUpdateCompletion();
+  const { form, submitForm } = useValidatedForm({
+    schema: occurrenceFormSchema,
+    defaultValues: {
+      minutes: String(completion?.minutes ?? schedule.plannedMinutes),
+      note: completion?.note ?? '',
+    },
+    saveValues: (values) =>
+      completion
+        ? updateMutation.mutateAsync({ id: completion.id, ...values })
+        : completeMutation.mutateAsync({ schedule, date, ...values }),
+    onSaved,
+  });
+
+  const { isDirty } = form.formState;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  return (
+    <>
+      <MinutesStepper control={form.control} />
+      <NoteField control={form.control} />
+      <Button label="Save" onPress={submitForm} />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+import { createFlagRegistry } from './createFlagRegistry';
+
+export const {
+  FlagProvider: OpenOverlayProvider,
+  useFlag: useOpenOverlayFlag,
+  useIsAnyFlagSet: useHasOpenOverlay,
+} = createFlagRegistry();

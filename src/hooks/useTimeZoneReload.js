@@ -1,0 +1,28 @@
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useForeground } from './useForeground';
+import { useServices } from './useServices';
+import { useHasUnsavedInput } from './useUnsavedInput';
+
+/**
+ * Hermes caches the time zone for the life of the process, so the app reloads after a zone change.
+ * It waits until the reload can lose nothing.
+ */
+export function useTimeZoneReload() {
+  const { clock, system } = useServices();
+  const [launchTimeZone] = useState(() => clock.getTimeZone());
+  const [timeZone, setTimeZone] = useState(launchTimeZone);
+  const hasUnsavedInput = useHasUnsavedInput();
+  const pendingMutationCount = useIsMutating();
+
+  useForeground(() => setTimeZone(clock.getTimeZone()));
+
+  const shouldReload =
+    timeZone !== launchTimeZone && !hasUnsavedInput && pendingMutationCount === 0;
+  useEffect(() => {
+    if (shouldReload) {
+      system.reloadApp();
+    }
+  }, [shouldReload, system]);
+}
