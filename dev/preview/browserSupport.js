@@ -1,0 +1,16 @@
+import { TextInput } from 'react-native';
+
+import { colors } from '../../src/theme/tokens';
+
+// BottomSheetTextInput calls this method, which react-native-web has under an older name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// Makes the browser's defaults behave as a phone does.
+const style = document.createElement('style');
+style.textContent = `
+  html { background: ${colors.background}; color-scheme: dark; }
+  * { scrollbar-width: none; }
+  textarea { field-sizing: content; }
+  input:focus { outline: none; }
+`;
+document.head.append(style);
