@@ -40,7 +40,12 @@ async function shareTextFile({ fileName, content, mimeType }) {
 
 async function sharePdf({ fileName, html }) {
   const page = LETTER_REGION_CODES.includes(getLocales()[0].regionCode) ? LETTER_PAGE : A4_PAGE;
-  const { uri } = await printToFileAsync({ html, ...page, margins: IOS_PAGE_MARGINS });
+  const { uri } = await printToFileAsync({
+    html,
+    ...page,
+    margins: IOS_PAGE_MARGINS,
+    textZoom: 100,
+  });
   const file = prepareExportFile(fileName);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf' });

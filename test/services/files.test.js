@@ -92,6 +92,7 @@ describe('sharePdf', () => {
       width,
       height,
       margins: { top: 36, right: 36, bottom: 36, left: 36 },
+      textZoom: 100,
     });
   });
 });
