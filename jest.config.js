@@ -14,6 +14,8 @@ function createProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro bundles this package's source. Its CommonJS build has worklets that capture whole modules.
+    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
     testMatch: ['<rootDir>/test/**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupTests.js'],

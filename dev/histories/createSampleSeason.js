@@ -78,6 +78,7 @@ export function createSampleSeason({ today }) {
     listPlannedDays(schedule).filter((day) => isActive(index, day, 0.82));
 
   return {
+    settings: { journalReminderOn: true, lastExportedAt: `${toDate(todayDay - 15)}T12:00:00.000Z` },
     schedules,
     schedulePauses: [
       ...schedules.map((schedule, index) =>

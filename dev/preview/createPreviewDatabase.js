@@ -1,6 +1,7 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import { insertRecords } from '../../src/features/backup/backupRepository';
+import { updateSettings } from '../../src/features/settings/settingsRepository';
 import { toLocalDate } from '../../src/lib/calendarDate';
 import { connectDatabase } from '../../src/lib/database/connectDatabase';
 import { selectValue } from '../../src/lib/database/statements';
@@ -12,9 +13,15 @@ export function createPreviewDatabase(scenario) {
   let connection = null;
 
   async function seedDatabase() {
-    const records = SCENARIOS[scenario].createRecords({ today: toLocalDate(new Date()) });
+    const today = toLocalDate(new Date());
+    const { settings, ...records } = SCENARIOS[scenario].createRecords({ today });
     const database = await connectDatabase(async () => connection);
-    await database.write(() => insertRecords(connection, records));
+    await database.write(async () => {
+      await insertRecords(connection, records);
+      if (settings) {
+        await updateSettings(connection, settings);
+      }
+    });
   }
 
   return {

@@ -5,11 +5,16 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Row } from './layout/Row';
 
-export function Hint({ icon = 'information-outline', iconColor = colors.accent, children }) {
+export function Hint({
+  icon = 'information-outline',
+  iconColor = colors.accent,
+  numberOfLines,
+  children,
+}) {
   return (
     <Row gap={spacing.sm} style={styles.hint}>
       <Icon name={icon} size={18} color={iconColor} />
-      <AppText variant="secondary" style={styles.text}>
+      <AppText variant="secondary" numberOfLines={numberOfLines} style={styles.text}>
         {children}
       </AppText>
     </Row>

@@ -8,6 +8,11 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// The test renderer has no native view tags, and the bottom sheet needs one for its scroll view.
+jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
+  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
+  findNodeHandle: (component) => (component ? 1 : null),
+}));
 
 setUpTests();
 

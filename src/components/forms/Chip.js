@@ -13,7 +13,13 @@ export function Chip({ label, icon, iconColor, isSelected, style, ...props }) {
     <Touchable
       aria-label={label}
       {...(isSelected !== undefined && { role: 'radio', 'aria-checked': isSelected })}
-      style={[styles.chip, { backgroundColor }, isSelected && styles.selected, style]}
+      style={[
+        styles.chip,
+        { backgroundColor },
+        icon && styles.withIcon,
+        isSelected && styles.selected,
+        style,
+      ]}
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={iconColor} />}
@@ -57,6 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.transparent,
   },
+  withIcon: { paddingLeft: 10, paddingRight: 11, gap: 5 },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   label: { flexShrink: 1 },
 });

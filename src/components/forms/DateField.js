@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { MAX_DATE, MIN_DATE } from '../../lib/calendarDate';
-import { formatRelativeDate } from '../../lib/formatDate';
+import { formatShortDate, getRelativeDayName } from '../../lib/formatDate';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -23,7 +23,9 @@ export function DateField({
 }) {
   const today = useCurrentDate();
   const { field, fieldState } = useController({ control, name });
-  const valueText = field.value ? formatRelativeDate(field.value, today) : placeholder;
+  const valueText = field.value
+    ? (getRelativeDayName(field.value, today) ?? formatShortDate(field.value, today))
+    : placeholder;
   return (
     <Field label={label} error={fieldState.error} style={style}>
       <PickerButton
@@ -53,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingLeft: 14,
-    paddingRight: spacing.md,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.md,
     borderRadius: radii.field,
     backgroundColor: colors.surfaceElevated,

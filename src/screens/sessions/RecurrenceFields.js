@@ -1,16 +1,13 @@
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { DAY_ROW_MARGIN, DayCircle } from '../../components/DayCircle';
+import { DayButton, DayCircle, DayGrid } from '../../components/DayGrid';
 import { Field, FieldError } from '../../components/forms/Field';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
 import { Hint } from '../../components/Hint';
-import { Touchable } from '../../components/Touchable';
 import { useSettings } from '../../features/settings/settingsHooks';
-import { DAYS_PER_WEEK, listDays, listWeekdays } from '../../lib/calendarDate';
+import { listDays, listWeekdays } from '../../lib/calendarDate';
 import { WEEKDAY_NAMES } from '../../lib/formatDate';
 import { toggleItem } from '../../lib/toggleItem';
-import { spacing } from '../../theme/tokens';
 
 const SHORTEST_MONTH_LENGTH = 28;
 const MONTH_DAYS = listDays(1, 31);
@@ -22,9 +19,9 @@ const RECURRENCE_OPTIONS = [
 
 function DayOption({ text, isSelected, ...props }) {
   return (
-    <Touchable aria-checked={isSelected} style={styles.option} {...props}>
+    <DayButton aria-checked={isSelected} {...props}>
       <DayCircle text={text} isSelected={isSelected} />
-    </Touchable>
+    </DayButton>
   );
 }
 
@@ -33,7 +30,7 @@ function WeekdayPicker({ control }) {
   const { field, fieldState } = useController({ control, name: 'weekdays' });
   return (
     <>
-      <View role="group" aria-label="Days of the week" style={styles.grid}>
+      <DayGrid role="group" aria-label="Days of the week">
         {listWeekdays(weekStart).map((weekday) => (
           <DayOption
             key={weekday}
@@ -44,7 +41,7 @@ function WeekdayPicker({ control }) {
             onPress={() => field.onChange(toggleItem(field.value, weekday).sort())}
           />
         ))}
-      </View>
+      </DayGrid>
       <FieldError error={fieldState.error} />
     </>
   );
@@ -54,7 +51,7 @@ function MonthDayPicker({ control }) {
   const { field } = useController({ control, name: 'monthDay' });
   return (
     <>
-      <View role="radiogroup" aria-label="Day of the month" style={styles.grid}>
+      <DayGrid role="radiogroup" aria-label="Day of the month">
         {MONTH_DAYS.map((monthDay) => (
           <DayOption
             key={monthDay}
@@ -65,7 +62,7 @@ function MonthDayPicker({ control }) {
             onPress={() => field.onChange(monthDay)}
           />
         ))}
-      </View>
+      </DayGrid>
       {field.value > SHORTEST_MONTH_LENGTH && (
         <Hint>In a shorter month, it falls on the last day.</Hint>
       )}
@@ -88,18 +85,3 @@ export function RecurrenceFields({ control }) {
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    marginHorizontal: DAY_ROW_MARGIN,
-    marginTop: spacing.xs,
-  },
-  option: {
-    // Rounded down, because a rounding error in the sum would wrap the seventh column.
-    width: `${Math.floor(10_000 / DAYS_PER_WEEK) / 100}%`,
-    alignItems: 'center',
-    padding: 2,
-  },
-});

@@ -38,7 +38,7 @@ export function BackupPrompt({ firstHistoryDate, hasSchedules }) {
       <ItemSummary
         tile={<IconTile icon="shield-check-outline" color={colors.accent} />}
         title="Keep your season safe"
-        details="Your history is only on this phone."
+        details="It lives only on this phone."
         trailing={
           <IconButton
             icon="close"

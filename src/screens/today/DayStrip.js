@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { DAY_ROW_MARGIN, DayCircle } from '../../components/DayCircle';
-import { Touchable } from '../../components/Touchable';
+import { DayButton, DayCircle, DayGrid } from '../../components/DayGrid';
 import { getMonthDay } from '../../lib/calendarDate';
 import { formatDate, formatLongDate } from '../../lib/formatDate';
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii } from '../../theme/tokens';
 
 const MARKER_LABELS = { trained: 'trained', missed: 'nothing logged' };
 
@@ -16,14 +15,13 @@ function getMarker({ doneMinutes, occurrences }) {
   return occurrences.some(({ status }) => status === 'missed') ? 'missed' : null;
 }
 
-function DayButton({ agenda, isSelected, onPress }) {
+function StripDay({ agenda, isSelected, onPress }) {
   const marker = getMarker(agenda);
   return (
-    <Touchable
+    <DayButton
       role="radio"
       aria-checked={isSelected}
       aria-label={[formatLongDate(agenda.date), MARKER_LABELS[marker]].filter(Boolean).join(': ')}
-      style={styles.day}
       onPress={onPress}
     >
       <AppText variant="label" color={isSelected && colors.text} isCompact style={styles.weekday}>
@@ -31,29 +29,27 @@ function DayButton({ agenda, isSelected, onPress }) {
       </AppText>
       <DayCircle text={getMonthDay(agenda.date)} isSelected={isSelected} />
       <View style={[styles.marker, styles[marker]]} />
-    </Touchable>
+    </DayButton>
   );
 }
 
 export function DayStrip({ agendas, selectedDate, onSelect }) {
   return (
-    <View role="radiogroup" aria-label="Last seven days" style={styles.strip}>
+    <DayGrid role="radiogroup" aria-label="Last seven days">
       {agendas.map((agenda) => (
-        <DayButton
+        <StripDay
           key={agenda.date}
           agenda={agenda}
           isSelected={agenda.date === selectedDate}
           onPress={() => onSelect(agenda.date)}
         />
       ))}
-    </View>
+    </DayGrid>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', marginHorizontal: DAY_ROW_MARGIN },
-  day: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: 2 },
-  weekday: { letterSpacing: 0, marginTop: spacing.xs },
+  weekday: { letterSpacing: 0 },
   marker: { width: 7, height: 7, borderRadius: radii.round },
   trained: { backgroundColor: colors.success },
   missed: { borderWidth: 1, borderColor: colors.warning },

@@ -38,7 +38,7 @@ export function JournalStatus({ isWritten, streak, goalForToday }) {
         </Row>
       </Card>
       {goalForToday !== '' && (
-        <Hint icon="format-quote-open">
+        <Hint icon="format-quote-open" numberOfLines={4}>
           Your goal for today:{' '}
           <AppText variant="secondary" color={colors.text}>
             {goalForToday}

@@ -3,9 +3,21 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
+import { useIsNarrow } from './layout/useIsNarrow';
+import { Touchable } from './Touchable';
 
-/** Reaches into the screen margin, so that seven days are each 44 points wide at 320 points. */
-export const DAY_ROW_MARGIN = -10;
+/**
+ * Lays out days in seven columns. It reaches into the screen margin: slightly, to align the circles
+ * with the cards, or further on a narrow phone, to keep each column 44 points wide.
+ */
+export function DayGrid(props) {
+  return <View style={[styles.grid, { marginHorizontal: useIsNarrow() ? -10 : -4 }]} {...props} />;
+}
+
+/** One column of a DayGrid. */
+export function DayButton(props) {
+  return <Touchable style={styles.button} {...props} />;
+}
 
 export function DayCircle({ text, isSelected }) {
   return (
@@ -24,6 +36,9 @@ export function DayCircle({ text, isSelected }) {
 }
 
 const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  // Just under a seventh, because a rounding error in the sum would wrap the last column.
+  button: { width: '14.28%', alignItems: 'center', gap: 6, padding: 2 },
   circle: {
     width: '100%',
     maxWidth: TOUCH_TARGET_SIZE,
