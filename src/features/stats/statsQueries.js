@@ -42,7 +42,7 @@ async function loadWeeklyTrend(connection, dailyTotals, { today, weekStart }) {
 
 /** Returns the all-time figures and the insights, or null when nothing is logged. */
 export async function loadStatsOverview(connection, { today, weekStart }) {
-  const dailyTotals = await getDailyTotals(connection, ALL_TIME);
+  const dailyTotals = await getDailyTotals(connection, null);
   if (dailyTotals.sessionCount === 0) {
     return null;
   }

@@ -1,15 +1,17 @@
 import { toDay } from '../../lib/calendarDate';
 
-/** Returns the ascending training `days` of a range, each one's `minutes`, and the totals. */
-export async function getDailyTotals(connection, { firstDate, lastDate }) {
+/**
+ * Returns the ascending training `days` of `range`, each one's `minutes`, and the totals. A null
+ * `range` means all time: without a filter, the scan compares no bounds and count(*) reads no rows.
+ */
+export async function getDailyTotals(connection, range) {
+  const filter = range ? 'WHERE day BETWEEN $firstDay AND $lastDay' : '';
   const row = await connection.getFirstAsync(
     `SELECT json_group_array(day) AS days, json_group_array(minutes) AS minutes,
-       coalesce(sum(sessionCount), 0) AS sessionCount, coalesce(sum(minutes), 0) AS totalMinutes
-     FROM (
-       SELECT day, sum(minutes) AS minutes, count(*) AS sessionCount FROM completions
-       WHERE day BETWEEN ? AND ? GROUP BY day ORDER BY day
-     )`,
-    [toDay(firstDate), toDay(lastDate)],
+       (SELECT count(*) FROM completions ${filter}) AS sessionCount,
+       coalesce(sum(minutes), 0) AS totalMinutes
+     FROM (SELECT day, sum(minutes) AS minutes FROM completions ${filter} GROUP BY day ORDER BY day)`,
+    range ? { $firstDay: toDay(range.firstDate), $lastDay: toDay(range.lastDate) } : [],
   );
   return { ...row, days: JSON.parse(row.days), minutes: JSON.parse(row.minutes) };
 }
