@@ -20,6 +20,7 @@ import {
   saveJournalDraft,
   saveJournalEntry,
 } from '../../src/features/journal/journalRepository';
+import { switchJournalDate } from '../../src/features/journal/switchJournalDate';
 import { completeOccurrence } from '../../src/features/occurrences/completeOccurrence';
 import { pauseSchedules, resumeSchedules } from '../../src/features/schedules/pauseRepository';
 import {
@@ -91,6 +92,11 @@ const MUTATIONS = [
   ['editing a journal entry', saveJournalEntry, { date: '2027-03-16', ...journalValues }],
   ['deleting a journal entry', deleteJournalEntry, '2027-03-16'],
   ['replacing a draft', saveJournalDraft, { date: TODAY, ...journalValues }],
+  [
+    'moving a draft',
+    switchJournalDate,
+    { fromDate: TODAY, toDate: '2027-03-10', values: journalValues },
+  ],
   ['discarding a draft', deleteJournalDraft, TODAY],
   ['creating a goal', createGoal, buildGoal()],
   ['editing a goal', updateGoal, { id: goals[1].id, title: 'Be early' }],

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { CATEGORY_IDS } from '../../src/features/categories/categories';
 import { JOURNAL_TEXT_FIELDS } from '../../src/features/journal/journalEntry';
