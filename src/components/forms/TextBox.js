@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { colors, radii, spacing } from '../../theme/tokens';
-import { useIsInSheet } from '../overlays/Sheet';
+import { useSheetFieldFocus } from '../overlays/SheetScrollView';
 import { useFieldColor } from './useFieldColor';
 
 // The sheet moves above the keyboard only for its own input component.
@@ -12,9 +12,15 @@ function renderSheetInput(props) {
 }
 
 /** Paper's text input in the app's style. It grows with its text and with the phone's text size. */
-export function TextBox({ label, multiline, contentStyle, ...props }) {
+export function TextBox({ label, multiline, contentStyle, onBlur, ...props }) {
   const backgroundColor = useFieldColor();
-  const isInSheet = useIsInSheet();
+  const reportSheetFocus = useSheetFieldFocus();
+
+  function handleBlur() {
+    reportSheetFocus?.(false);
+    onBlur?.();
+  }
+
   return (
     <TextInput
       mode="outlined"
@@ -29,7 +35,9 @@ export function TextBox({ label, multiline, contentStyle, ...props }) {
       outlineStyle={styles.outline}
       style={{ backgroundColor }}
       contentStyle={[styles.content, multiline && styles.multilineContent, contentStyle]}
-      {...(isInSheet && { render: renderSheetInput })}
+      onFocus={() => reportSheetFocus?.(true)}
+      onBlur={handleBlur}
+      {...(reportSheetFocus && { render: renderSheetInput })}
       {...props}
     />
   );

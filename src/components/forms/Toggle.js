@@ -9,7 +9,8 @@ export function Toggle({ label, value, onChange }) {
   return (
     <View style={styles.container}>
       <Switch
-        aria-label={label}
+        // Unlike View, the native Switch does not translate aria-label.
+        accessibilityLabel={label}
         value={value}
         color={colors.text}
         thumbColor={colors.text}

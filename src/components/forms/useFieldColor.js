@@ -1,7 +1,8 @@
 import { colors } from '../../theme/tokens';
-import { useIsInSheet } from '../overlays/Sheet';
+import { useSheetFieldFocus } from '../overlays/SheetScrollView';
 
 /** The background of a field or chip, which is lighter on a sheet. */
 export function useFieldColor() {
-  return useIsInSheet() ? colors.sheetField : colors.surfaceElevated;
+  const isInSheet = useSheetFieldFocus() !== null;
+  return isInSheet ? colors.sheetField : colors.surfaceElevated;
 }

@@ -1,4 +1,5 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { useOpenOverlayFlag } from '../../hooks/useOpenOverlay';
@@ -17,6 +18,9 @@ export function ConfirmDialog({
   onCancel,
 }) {
   useOpenOverlayFlag();
+  // Paper's dialogs do not avoid the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
       <Dialog visible onDismiss={onCancel} style={styles.dialog}>

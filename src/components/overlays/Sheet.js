@@ -1,5 +1,5 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useState } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -12,13 +12,9 @@ import { colors, durations, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Row';
 import { DiscardDialog } from './ConfirmDialog';
+import { SheetScrollView } from './SheetScrollView';
 
 const ANIMATION_CONFIG = { duration: durations.normal };
-const IsInSheetContext = createContext(false);
-
-export function useIsInSheet() {
-  return useContext(IsInSheetContext);
-}
 
 /** A bottom sheet, shown while it is mounted. With `hasUnsavedInput`, closing it asks first. */
 export function Sheet({ label, header, hasUnsavedInput = false, onClose, children }) {
@@ -60,15 +56,15 @@ export function Sheet({ label, header, hasUnsavedInput = false, onClose, childre
             keyboardBlurBehavior="restore"
             onClose={onClose}
           >
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            <SheetScrollView>
               <View style={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}>
                 <Row gap={spacing.xs}>
                   <View style={styles.header}>{header}</View>
                   <IconButton icon="close" label="Close" onPress={requestClose} />
                 </Row>
-                <IsInSheetContext value>{children}</IsInSheetContext>
+                {children}
               </View>
-            </BottomSheetScrollView>
+            </SheetScrollView>
           </BottomSheet>
         </Animated.View>
       </Portal>
