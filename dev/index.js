@@ -4,9 +4,15 @@ import './preview/browserSupport';
 import { registerRootComponent } from 'expo';
 
 import { createPreview } from './preview/createPreview';
+import { overrideFontScale } from './preview/overrideFontScale';
 import { PreviewPage } from './preview/PreviewPage';
 
-const preview = createPreview(new URLSearchParams(window.location.search));
+const searchParams = new URLSearchParams(window.location.search);
+const preview = createPreview(searchParams);
+
+if (searchParams.has('fontScale')) {
+  overrideFontScale(Number(searchParams.get('fontScale')));
+}
 
 // Browser tests run at phone width, where the controls are hidden, so they use this object.
 window.keepupPreview = preview;

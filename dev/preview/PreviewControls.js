@@ -37,6 +37,12 @@ function PendingReminder({ reminder: { id, title, fireDate, canMarkDone }, notif
   );
 }
 
+function openScenario(scenario) {
+  const searchParams = new URLSearchParams(window.location.search);
+  searchParams.set('scenario', scenario);
+  window.location.assign(`?${searchParams}`);
+}
+
 export function PreviewControls({ preview }) {
   const { scenario, notifier, faults, setPermission, resetDatabase } = preview;
   const { permission, pendingReminders } = useSyncExternalStore(
@@ -51,7 +57,7 @@ export function PreviewControls({ preview }) {
           label="Scenario"
           options={SCENARIO_OPTIONS}
           value={scenario}
-          onChange={(value) => window.location.assign(`?scenario=${value}`)}
+          onChange={openScenario}
         />
       </Field>
       <Field label="Notification permission">

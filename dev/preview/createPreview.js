@@ -3,8 +3,10 @@ import { createFakeNotifier } from '../fakes/createFakeNotifier';
 import { createFaultInjector } from '../fakes/createFaultInjector';
 import { FakeDateTimePicker } from '../fakes/FakeDateTimePicker';
 import { browserFiles } from './browserFiles';
+import { createBrowserClock } from './createBrowserClock';
 import { createPreviewDatabase } from './createPreviewDatabase';
 import { DEFAULT_SCENARIO, SCENARIOS } from './scenarios';
+import { applyServiceFault } from './serviceFaults';
 
 function getScenario(searchParams) {
   const scenario = searchParams.get('scenario') ?? DEFAULT_SCENARIO;
@@ -14,27 +16,22 @@ function getScenario(searchParams) {
   return scenario;
 }
 
-const browserClock = {
-  getNow: () => new Date(),
-  getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
-  uses24HourClock: () => !Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
-};
-
 function ignoreCall() {}
 
 /**
  * Builds the services that the app receives in a browser, and the controls over them.
- * `?permission=` sets the initial notification permission; `?fault=reads` fails every read.
+ * `?permission=` sets the initial notification permission, `?now=` fixes the clock, `?fault=` breaks
+ * a service (see serviceFaults.js), and `?platform=android` adds Android's alarm settings.
  */
 export function createPreview(searchParams) {
   const scenario = getScenario(searchParams);
-  const previewDatabase = createPreviewDatabase(scenario);
+  const clock = createBrowserClock(searchParams.get('now'));
+  const previewDatabase = createPreviewDatabase(scenario, clock);
   const faults = createFaultInjector();
   const defaultPermission = scenario === 'empty' ? 'undetermined' : 'granted';
   const notifier = createFakeNotifier({
     permission: searchParams.get('permission') ?? defaultPermission,
   });
-  faults.setReadsFailing(searchParams.get('fault') === 'reads');
 
   /** The app reads the permission again when it returns from the system settings. */
   function setPermission(permission) {
@@ -50,7 +47,7 @@ export function createPreview(searchParams) {
   const services = {
     openDatabase: async () => faults.wrapConnection(await previewDatabase.openConnection()),
     createId: () => crypto.randomUUID(),
-    clock: browserClock,
+    clock,
     notifier,
     soundPlayer: {
       playCompletionSound: () =>
@@ -63,11 +60,18 @@ export function createPreview(searchParams) {
       appVersion: version,
       // Stands for a player who allows notifications there and comes back.
       openSettings: () => setPermission('granted'),
-      openAlarmSettings: null,
+      openAlarmSettings: searchParams.get('platform') === 'android' ? ignoreCall : null,
       reloadApp: () => window.location.reload(),
       hideSplashScreen: ignoreCall,
     },
   };
 
-  return { scenario, services, notifier, faults, setPermission, resetDatabase };
+  return {
+    scenario,
+    services: applyServiceFault(services, searchParams.get('fault')),
+    notifier,
+    faults,
+    setPermission,
+    resetDatabase,
+  };
 }

@@ -8,12 +8,12 @@ import { selectValue } from '../../src/lib/database/statements';
 import { SCENARIOS } from './scenarios';
 
 /** Real expo-sqlite, stored in the browser, with one database per scenario. */
-export function createPreviewDatabase(scenario) {
+export function createPreviewDatabase(scenario, clock) {
   const databaseName = `keepup-${scenario}.db`;
   let connection = null;
 
   async function seedDatabase() {
-    const today = toLocalDate(new Date());
+    const today = toLocalDate(clock.getNow());
     const { settings, ...records } = SCENARIOS[scenario].createRecords({ today });
     const database = await connectDatabase(async () => connection);
     await database.write(async () => {
