@@ -91,19 +91,19 @@ const actionSequence = fc
   )
   .map((parts) => parts.flat());
 
-async function runActions(actions) {
-  const store = await createTestStore({ today: FIRST_TODAY });
-  const state = { store, model: createModel(FIRST_TODAY) };
-  for (const parameters of actions) {
-    await ACTIONS[parameters.name](state, parameters);
-  }
-  return state;
-}
-
 /** Calls `check({ store, model })` on the state after each of `runCount` seeded action sequences. */
 export function checkReachableStates(runCount, check) {
   const property = fc.asyncProperty(actionSequence, async (actions) => {
-    await check(await runActions(actions));
+    const store = await createTestStore({ today: FIRST_TODAY });
+    const state = { store, model: createModel(FIRST_TODAY) };
+    try {
+      for (const parameters of actions) {
+        await ACTIONS[parameters.name](state, parameters);
+      }
+      await check(state);
+    } finally {
+      store.connection.freeMemory();
+    }
   });
   return fc.assert(property, { seed: SEED, numRuns: runCount });
 }

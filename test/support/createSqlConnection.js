@@ -56,6 +56,8 @@ export async function createSqlConnection() {
     },
     // The data stays in memory, so that a test can reopen it as the app does after a restart.
     async closeAsync() {},
+    /** For a test that opens hundreds of databases, which would fill the WebAssembly heap. */
+    freeMemory: () => database.close(),
   };
   return connection;
 }

@@ -1,6 +1,6 @@
 // A file that uses these functions selects ./test/support/TimeZoneEnvironment.js in its docblock.
 
-export const TIME_ZONES = [
+const TIME_ZONES = [
   'America/New_York',
   // Daylight saving skips from 00:00 to 01:00.
   'America/Havana',
