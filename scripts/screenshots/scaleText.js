@@ -29,7 +29,7 @@ export function scaleText(fontScale) {
 
   function scaleNewElements() {
     // Every element is measured before any is changed, since nested text inherits its sizes.
-    const measurements = [...document.querySelectorAll('div[dir="auto"], span, input, textarea')]
+    const measurements = [...document.querySelectorAll('[dir="auto"], span, input, textarea')]
       .filter((element) => !scaledElements.has(element))
       .map(measureElement);
     for (const { element, fontSize, lineHeight, multiplier } of measurements) {
