@@ -1,4 +1,5 @@
 import { countDaysBetween, getMonth, getMonthRange } from '../../lib/calendarDate';
+import { stepValue } from '../../lib/stepValue';
 import { sumValues } from '../../lib/sumValues';
 
 export const MAX_PROGRESS = 100;
@@ -18,9 +19,7 @@ export function calculateOverallProgress(goals) {
 
 /** Returns the next multiple of PROGRESS_STEP above (`direction` 1) or below (-1) `progress`. */
 export function stepProgress(progress, direction) {
-  const roundStep = direction > 0 ? Math.floor : Math.ceil;
-  const nextProgress = (roundStep(progress / PROGRESS_STEP) + direction) * PROGRESS_STEP;
-  return Math.max(0, Math.min(MAX_PROGRESS, nextProgress));
+  return stepValue(progress, direction, { step: PROGRESS_STEP, min: 0, max: MAX_PROGRESS });
 }
 
 export function isPastMonth(month, today) {

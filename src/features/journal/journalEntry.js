@@ -35,14 +35,16 @@ export function isLateNight(now) {
   return now.getHours() < LATE_NIGHT_END_HOUR;
 }
 
-/** Returns one line of the entry's text, starting shortly before the first match of `searchText`. */
+/**
+ * Returns the first field that contains `searchText`, or the first filled one, as a single line
+ * that starts shortly before the match.
+ */
 export function getExcerpt(entry, searchText) {
-  const text = JOURNAL_TEXT_FIELDS.map((field) => entry[field])
-    .filter(Boolean)
-    .join(' · ')
-    .replace(/\s+/g, ' ');
-  const matchIndex = text.toLowerCase().indexOf(searchText.toLowerCase());
-  const startIndex = text.lastIndexOf(' ', matchIndex - EXCERPT_LEAD_LENGTH) + 1;
+  const findMatchIndex = (text) => text.toLowerCase().indexOf(searchText.toLowerCase());
+  const texts = JOURNAL_TEXT_FIELDS.map((field) => entry[field]).filter(Boolean);
+  const matchingText = texts.find((text) => findMatchIndex(text) !== -1) ?? texts[0] ?? '';
+  const text = matchingText.replace(/\s+/g, ' ');
+  const startIndex = text.lastIndexOf(' ', findMatchIndex(text) - EXCERPT_LEAD_LENGTH) + 1;
   const excerpt = text.slice(startIndex, startIndex + EXCERPT_MAX_LENGTH);
   return startIndex > 0 ? `…${excerpt}` : excerpt;
 }

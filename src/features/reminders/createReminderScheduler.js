@@ -12,7 +12,6 @@ const INITIAL_STATUS = {
   // True when reminders are switched on in the app but none could be scheduled.
   isBlocked: false,
   lastReminderDate: null,
-  isTruncated: false,
 };
 
 async function loadReminderSources(connection, today) {
@@ -57,7 +56,7 @@ async function replaceNotifications(notifier, reminders) {
 async function replaceReminders({ database, notifier, clock }) {
   const today = toLocalDate(clock.getNow());
   const sources = await database.read((connection) => loadReminderSources(connection, today));
-  const { reminders, isTruncated } = planReminders({ ...sources, today, now: clock.getNow() });
+  const reminders = planReminders({ ...sources, today, now: clock.getNow() });
   const { permission, notificationIds } = await replaceNotifications(notifier, reminders);
   // Nothing reads the ids back to cancel a reminder, so a failed write here changes no behaviour.
   await database
@@ -73,7 +72,6 @@ async function replaceReminders({ database, notifier, clock }) {
     hasEnabledReminders,
     isBlocked: hasEnabledReminders && notificationIds === null,
     lastReminderDate: isScheduled ? toLocalDate(reminders.at(-1).fireDate) : null,
-    isTruncated: isScheduled && isTruncated,
   };
 }
 

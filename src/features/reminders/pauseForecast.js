@@ -17,6 +17,6 @@ export async function hasReminderAfterPause(connection, { scheduleIds, ...pause 
     return buildTimeline({ ...history, pauses }, range);
   });
   const settings = await getSettings(connection);
-  const { reminders } = planReminders({ timelines, writtenDays: [], settings, now, today });
+  const reminders = planReminders({ timelines, writtenDays: [], settings, now, today });
   return reminders.some(({ scheduleId }) => scheduleIds.includes(scheduleId));
 }

@@ -43,7 +43,7 @@ function createJournalReminder(time, date) {
 
 /**
  * Returns the reminders to schedule, earliest first. `timelines` and `writtenDays` cover the
- * reminder window. `isTruncated` tells whether the limit left some out.
+ * reminder window.
  */
 export function planReminders({ timelines, writtenDays, settings, now, today }) {
   const days = listDays(toDay(today), toDay(getReminderWindowLastDate(today)));
@@ -58,12 +58,12 @@ export function planReminders({ timelines, writtenDays, settings, now, today }) 
     .filter((day) => settings.journalReminderOn && !writtenDays.includes(day))
     .map((day) => createJournalReminder(settings.journalReminderTime, toDate(day)));
 
-  const candidates = [...sessionReminders, ...journalReminders]
+  const reminders = [...sessionReminders, ...journalReminders]
     .filter(({ fireDate }) => fireDate.getTime() - now.getTime() >= MIN_LEAD_TIME_MS)
-    .sort((first, second) => first.fireDate.getTime() - second.fireDate.getTime());
-  const reminders = candidates.slice(0, MAX_REMINDER_COUNT);
+    .sort((first, second) => first.fireDate.getTime() - second.fireDate.getTime())
+    .slice(0, MAX_REMINDER_COUNT);
   if (reminders.length > 0) {
     reminders.at(-1).body += ' Open Keepup to keep your reminders coming.';
   }
-  return { reminders, isTruncated: candidates.length > reminders.length };
+  return reminders;
 }

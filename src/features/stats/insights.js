@@ -54,9 +54,17 @@ export function findBiggestMonth(dailyTotals) {
   );
 }
 
+/** Returns 0 without training, 4 for a big day, and 1 to 3 by thirds of a big day. */
+function getHeatmapLevel(minutes, bigDayMinutes) {
+  if (minutes >= bigDayMinutes) {
+    return HEATMAP_MAX_LEVEL;
+  }
+  return Math.ceil((minutes * (HEATMAP_MAX_LEVEL - 1)) / bigDayMinutes);
+}
+
 /**
- * Returns one level per day of the past year: 0 without training, and 1 to 4 by the day's share of
- * a big day. A big day is the 90th percentile, so that one tournament does not dim the whole year.
+ * Returns one level per day of the past year.
+ * A big day is the 90th percentile, so that one tournament does not dim the whole year.
  */
 export function buildHeatmap({ days, minutes }, todayDay) {
   const firstDay = todayDay - HEATMAP_DAY_COUNT + 1;
@@ -70,9 +78,7 @@ export function buildHeatmap({ days, minutes }, todayDay) {
   const bigDayMinutes = sortedMinutes[Math.floor(sortedMinutes.length * 0.9)] ?? 1;
   return {
     firstDay,
-    levels: dailyMinutes.map((value) =>
-      Math.min(HEATMAP_MAX_LEVEL, Math.ceil((value * HEATMAP_MAX_LEVEL) / bigDayMinutes)),
-    ),
+    levels: dailyMinutes.map((value) => getHeatmapLevel(value, bigDayMinutes)),
     trainingDayCount: sortedMinutes.length,
     totalMinutes: sortedMinutes.reduce((total, value) => total + value, 0),
   };
