@@ -20,7 +20,7 @@ const LEAVE_DRAFT = [
   ...OPEN_NEW_ENTRY,
   TYPE_HIGHLIGHTS,
   pickValue('Entry date', '2027-03-16'),
-  waitForText(/is kept as a draft$/),
+  waitForText('Yesterday, Mar 16'),
   pressButton('Close'),
 ];
 

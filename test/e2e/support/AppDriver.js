@@ -99,6 +99,13 @@ export class AppDriver {
     await expect(this.getByText(text).first()).toBeVisible();
   }
 
+  /** `labels` are accessible names, such as "Total minutes: 25". */
+  async expectFigures(labels) {
+    for (const label of labels) {
+      await expect(this.getByRole('group', label)).toBeVisible();
+    }
+  }
+
   // The methods below control the fakes.
 
   listPendingReminders() {
