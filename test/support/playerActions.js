@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUser, waitUntilSettled } from './renderApp';
 
@@ -11,6 +11,25 @@ export async function pressControl(role, name) {
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export async function longPressButton(name) {
+  await createUser().longPress(screen.getByRole('button', { name }));
+  await waitUntilSettled();
+}
+
+/** The second press arrives before the work of the first one has started. */
+export async function doublePressButton(name) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await waitUntilSettled();
+}
+
+export async function setSwitch(name, isOn) {
+  // By label, because Testing Library's role queries do not recognize Android's native switch.
+  fireEvent(screen.getByLabelText(name), 'valueChange', isOn);
+  await waitUntilSettled();
 }
 
 export function selectOption(name) {
@@ -34,4 +53,10 @@ export async function pickValue(label, value) {
   await pressButton(new RegExp(`^${label}:`));
   await fillField('Picker value', value);
   await pressButton('Done');
+}
+
+/** Opens Session detail from the Sessions tab. */
+export async function openSession(title) {
+  await openTab('Sessions');
+  await pressButton(title);
 }

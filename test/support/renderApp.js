@@ -1,5 +1,5 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, BackHandler } from 'react-native';
 
 import { createFaultInjector } from '../../dev/fakes/createFaultInjector';
 import { App } from '../../src/App';
@@ -11,11 +11,16 @@ const SETTLE_STEP_MS = 100;
 const SETTLE_STEP_COUNT = 4;
 
 const appStateListeners = new Set();
+const backButtonListeners = new Set();
 
 beforeEach(() => {
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
+  });
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_type, listener) => {
+    backButtonListeners.add(listener);
+    return { remove: () => backButtonListeners.delete(listener) };
   });
 });
 
@@ -41,6 +46,12 @@ export async function resumeApp(now) {
     jest.setSystemTime(new Date(now));
   }
   await act(async () => [...appStateListeners].forEach((listener) => listener('active')));
+  await waitUntilSettled();
+}
+
+/** Presses Android's back button. As on the phone, the latest listener receives it first. */
+export async function pressBackButton() {
+  await act(async () => [...backButtonListeners].reverse().some((listener) => listener()));
   await waitUntilSettled();
 }
 
@@ -73,7 +84,22 @@ export async function prepareApp({
     await launchApp();
   }
 
-  return { ...services, connection, faults, launchApp, restartApp };
+  async function tapReminder(id, action) {
+    await act(async () => services.notifier.tapReminder(id, action));
+    await waitUntilSettled();
+  }
+
+  return {
+    ...services,
+    connection,
+    faults,
+    launchApp,
+    restartApp,
+    tapReminder,
+    listRows: (table) => connection.getAllAsync(`SELECT * FROM ${table} ORDER BY rowid`),
+    listFireDates: () =>
+      services.notifier.getState().pendingReminders.map(({ fireDate }) => fireDate),
+  };
 }
 
 /** Starts the whole app on Today. Takes the options of prepareApp. */
