@@ -19,11 +19,27 @@ export function ReminderResponder() {
   const logPlannedMinutes = useLogPlannedMinutes();
   const [openOccurrences, setOpenOccurrences] = useState([]);
 
+  /** Closes every screen and occurrence sheet, and selects `date` on Today. */
+  function returnToToday(date, today) {
+    setOpenOccurrences([]);
+    const params = { date, selectedOn: today };
+    navigation.navigate('Tabs', { screen: 'Today', params }, { pop: true });
+  }
+
+  function respondToJournalReminder(date, today) {
+    if (!hasUnsavedInput) {
+      returnToToday(today, today);
+    } else if (navigation.getCurrentRoute().name === 'JournalEditor') {
+      // Navigating would replace the entry that the player is writing.
+      return;
+    }
+    navigation.navigate('JournalEditor', { date: getEarlierDate(date, today) });
+  }
+
   function respondToSessionReminder(occurrence, action, today) {
     const staleMessage = getStaleReminderMessage(occurrence, today);
     if (!hasUnsavedInput) {
-      const params = { date: staleMessage ? today : occurrence.date, selectedOn: today };
-      navigation.navigate('Tabs', { screen: 'Today', params }, { pop: true });
+      returnToToday(staleMessage ? today : occurrence.date, today);
     }
     if (staleMessage) {
       showMessage(staleMessage);
@@ -38,7 +54,7 @@ export function ReminderResponder() {
     const { scheduleId, date } = parseReminderId(id);
     const today = toLocalDate(clock.getNow());
     if (scheduleId === null) {
-      navigation.navigate('JournalEditor', { date: getEarlierDate(date, today) });
+      respondToJournalReminder(date, today);
     } else {
       readOccurrence({ scheduleId, date }, (occurrence) =>
         respondToSessionReminder(occurrence, action, today),
@@ -51,10 +67,10 @@ export function ReminderResponder() {
     [notifier],
   );
 
-  // A second tap opens its sheet over the first, whose input is kept.
+  // A second tap opens its sheet over a first one that has unsaved input.
   return openOccurrences.map((occurrence, index) => (
     <OccurrenceSheet
-      key={index}
+      key={`${index} ${occurrence.schedule.id} ${occurrence.date}`}
       occurrence={occurrence}
       onClose={() => setOpenOccurrences((occurrences) => occurrences.slice(0, index))}
     />

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 
-import { useUpdateCompletion } from '../../features/completions/completionHooks';
 import { occurrenceFormSchema } from '../../features/completions/completionSchema';
-import { useCompleteOccurrence } from '../../features/occurrences/occurrenceHooks';
+import { useSaveOccurrence } from '../../features/occurrences/occurrenceHooks';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { Button } from '../Button';
 import { NoteField } from '../forms/NoteField';
@@ -11,18 +10,14 @@ import { MinutesStepper } from './MinutesStepper';
 /** Logs the occurrence, or edits its completion. */
 export function OccurrenceForm({ occurrence, onDirtyChange, onSaved }) {
   const { schedule, date, completion } = occurrence;
-  const completeMutation = useCompleteOccurrence();
-  const updateMutation = useUpdateCompletion();
+  const saveMutation = useSaveOccurrence();
   const { form, submitForm } = useValidatedForm({
     schema: occurrenceFormSchema,
     defaultValues: {
       minutes: String(completion?.minutes ?? schedule.plannedMinutes),
       note: completion?.note ?? '',
     },
-    saveValues: (values) =>
-      completion
-        ? updateMutation.mutateAsync({ id: completion.id, ...values })
-        : completeMutation.mutateAsync({ schedule, date, ...values }),
+    saveValues: (values) => saveMutation.mutateAsync({ schedule, date, ...values }),
     onSaved,
   });
 

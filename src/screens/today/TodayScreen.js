@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -31,7 +30,9 @@ function findSelectedAgenda({ agendas, today }, selection) {
 export function TodayScreen({ navigation, route }) {
   const today = useCurrentDate();
   const query = useToday();
-  const [openOccurrence, setOpenOccurrence] = useState(null);
+  // A route parameter, so that navigating here from a reminder closes the sheet.
+  const openOccurrence = route.params?.openOccurrence;
+  const setOpenOccurrence = (occurrence) => navigation.setParams({ openOccurrence: occurrence });
 
   const agenda = query.data && findSelectedAgenda(query.data, route.params);
   const date = agenda?.date ?? today;
