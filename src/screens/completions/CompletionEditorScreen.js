@@ -16,7 +16,7 @@ import {
 } from '../../features/completions/completionHooks';
 import { createCompletionFormSchema } from '../../features/completions/completionSchema';
 import { getEarliestLoggableDate } from '../../features/completions/lateLogging';
-import { useOpeningDate } from '../../hooks/useCurrentDate';
+import { useCurrentDate, useOpeningDate } from '../../hooks/useCurrentDate';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { formatInlineDate } from '../../lib/formatDate';
 import { formatMinutes } from '../../lib/formatText';
@@ -36,13 +36,14 @@ function getFormValues({ completion, date }) {
 /** Edits `route.params.completion`, or makes a quick log on `route.params.date`. */
 export function CompletionEditorScreen({ route }) {
   const { completion } = route.params;
-  const today = useOpeningDate();
+  const today = useCurrentDate();
+  const openingDate = useOpeningDate();
   const createMutation = useCreateCompletion();
   const updateMutation = useUpdateCompletion();
   const deleteMutation = useDeleteCompletion();
 
   const { form, submitForm } = useValidatedForm({
-    schema: createCompletionFormSchema(today, completion?.occurrenceDate),
+    schema: createCompletionFormSchema(openingDate, completion?.occurrenceDate),
     defaultValues: getFormValues(route.params),
     saveValues: (values) =>
       completion
@@ -60,7 +61,7 @@ export function CompletionEditorScreen({ route }) {
   const { exitScreen, discardDialog } = useExitGuard(form.formState.isDirty);
   const { control } = form;
 
-  const isExpired = completion && completion.occurrenceDate < getEarliestLoggableDate(today);
+  const isExpired = completion && completion.occurrenceDate < getEarliestLoggableDate(openingDate);
   const isScheduled = Boolean(completion?.scheduleId);
 
   function applySuggestion({ title, category, minutes }) {
@@ -98,8 +99,8 @@ export function CompletionEditorScreen({ route }) {
           control={control}
           name="occurrenceDate"
           label="Date"
-          minimumDate={getEarliestLoggableDate(today)}
-          maximumDate={today}
+          minimumDate={getEarliestLoggableDate(openingDate)}
+          maximumDate={openingDate}
           isLocked={isScheduled || isExpired}
         />
       </FieldPair>

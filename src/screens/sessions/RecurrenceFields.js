@@ -71,7 +71,8 @@ function MonthDayPicker({ control }) {
 }
 
 export function RecurrenceFields({ control }) {
-  const { field } = useController({ control, name: 'recurrence' });
+  // `weekdays` is validated again, or its error would outlast the hidden picker.
+  const { field } = useController({ control, name: 'recurrence', rules: { deps: 'weekdays' } });
   return (
     <Field label="Repeats">
       <SegmentedControl
