@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { buildSchedule } from '../support/builders';
 import { fillField, openTab, pressButton } from '../support/playerActions';
@@ -20,6 +20,18 @@ describe('check 3: completing a session', () => {
 
   test('shows the row as done', () => {
     expect(screen.getByRole('button', { name: 'Juggling, done' })).toBeOnTheScreen();
+  });
+
+  test('shows a streak of 1 with fire', () => {
+    const streak = screen.getByLabelText('Current streak: 1');
+
+    expect(within(streak).getByTestId('fire-icon')).toBeOnTheScreen();
+  });
+
+  test('still shows the completion after a restart', async () => {
+    await app.restartApp();
+
+    expect(screen.getByRole('button', { name: 'Juggling' })).toHaveTextContent(/25 min done/);
   });
 
   test('counts 1 session and 25 minutes in Stats', async () => {
