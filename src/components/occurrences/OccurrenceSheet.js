@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { Hint } from '../Hint';
 import { CategoryTile } from '../IconTile';
 import { ItemSummary } from '../ItemSummary';
+import { DiscardDialog } from '../overlays/ConfirmDialog';
 import { Sheet } from '../overlays/Sheet';
 import { CompletionActions } from './CompletionActions';
 import { OccurrenceForm } from './OccurrenceForm';
@@ -22,11 +23,13 @@ export function OccurrenceSheet({ occurrence, onClose }) {
   const canSkip = isLoggable && (status === 'due' || status === 'missed');
   const [isFormShown, setIsFormShown] = useState(canSkip);
   const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingSkip, setIsConfirmingSkip] = useState(false);
   const createSkipMutation = useCreateSkip();
   const deleteSkipMutation = useDeleteSkip();
   const skip = { scheduleId: schedule.id, date };
 
   function skipOccurrence() {
+    setIsConfirmingSkip(false);
     createSkipMutation.mutate(skip, {
       onSuccess() {
         onClose();
@@ -40,7 +43,16 @@ export function OccurrenceSheet({ occurrence, onClose }) {
       return (
         <>
           <OccurrenceForm occurrence={occurrence} onDirtyChange={setIsDirty} onSaved={onClose} />
-          {canSkip && <Button label="Skip this day" variant="text" onPress={skipOccurrence} />}
+          {canSkip && (
+            <Button
+              label="Skip this day"
+              variant="text"
+              onPress={isDirty ? () => setIsConfirmingSkip(true) : skipOccurrence}
+            />
+          )}
+          {isConfirmingSkip && (
+            <DiscardDialog onDiscard={skipOccurrence} onCancel={() => setIsConfirmingSkip(false)} />
+          )}
         </>
       );
     }

@@ -1,5 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
@@ -18,6 +19,7 @@ const ANIMATION_CONFIG = { duration: durations.normal };
 
 /** A bottom sheet, shown while it is mounted. With `hasUnsavedInput`, closing it asks first. */
 export function Sheet({ label, header, hasUnsavedInput = false, onClose, children }) {
+  const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const requestClose = () => (hasUnsavedInput ? setIsConfirmingDiscard(true) : onClose());
@@ -25,6 +27,11 @@ export function Sheet({ label, header, hasUnsavedInput = false, onClose, childre
   useBackButton(requestClose);
   useOpenOverlayFlag();
   useUnsavedInputFlag(hasUnsavedInput);
+  // A tapped reminder can navigate away from the screen that owns the sheet.
+  useEffect(
+    () => (hasUnsavedInput ? undefined : navigation.addListener('blur', onClose)),
+    [navigation, hasUnsavedInput, onClose],
+  );
 
   return (
     <>

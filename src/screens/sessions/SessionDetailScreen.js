@@ -31,6 +31,7 @@ function PauseButton({ schedule }) {
       label="Pause"
       icon="pause"
       variant="outline"
+      isBusy={pauseMutation.isPending}
       onPress={() => pauseMutation.mutate({ scheduleIds, startDate: today, endDate: null })}
     />
   );
