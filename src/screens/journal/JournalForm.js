@@ -66,6 +66,7 @@ export function JournalForm({ journalDay, onDateChange }) {
   // A save refetches `journalDay`; the form keeps comparing with what it opened on.
   const [{ date, entry, draft, isPreviousDayWritten }] = useState(journalDay);
   const { clock } = useServices();
+  const [isOpenedLateAtNight] = useState(() => isLateNight(clock.getNow()));
   const today = useCurrentDate();
   const saveMutation = useSaveJournalEntry();
   const deleteMutation = useDeleteJournalEntry();
@@ -119,8 +120,7 @@ export function JournalForm({ journalDay, onDateChange }) {
     switchMutation.mutate({ fromDate: date, toDate, values: form.getValues() }, { onSuccess });
   }
 
-  const canSwitchToYesterday =
-    date === today && !isPreviousDayWritten && isLateNight(clock.getNow());
+  const canSwitchToYesterday = date === today && !isPreviousDayWritten && isOpenedLateAtNight;
 
   return (
     <EditorScreen
