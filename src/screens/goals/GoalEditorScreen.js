@@ -20,7 +20,8 @@ const TARGET_OPTIONS = [
 ];
 
 function TargetFields({ control }) {
-  const { field } = useController({ control, name: 'targetType' });
+  // `deps` validates targetValue again, so that its error does not outlast its field.
+  const { field } = useController({ control, name: 'targetType', rules: { deps: 'targetValue' } });
   return (
     <>
       <Field label="Target">
