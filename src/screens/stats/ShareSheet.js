@@ -18,12 +18,17 @@ export function ShareSheet({ period, onClose }) {
   const reportMutation = useShareReport();
   const periodCsvMutation = useShareCsv();
   const allTimeCsvMutation = useShareCsv();
+  // The file service shares one file at a time, and drops an export that starts during another.
+  const isSharing = [reportMutation, periodCsvMutation, allTimeCsvMutation].some(
+    ({ isPending }) => isPending,
+  );
 
   function renderShareButton(mutation, sharedPeriod, buttonProps) {
     return (
       <Button
         {...buttonProps}
         isBusy={mutation.isPending}
+        disabled={isSharing && !mutation.isPending}
         onPress={() => mutation.mutate({ period: sharedPeriod, includeNotes })}
       />
     );
