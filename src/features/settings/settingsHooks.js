@@ -27,9 +27,14 @@ export function useSaveSettingTimestamp() {
 }
 
 export function useEraseAllData() {
-  const { database, files } = useServices();
+  const { database, files, notifier } = useServices();
   return useDatabaseMutation(eraseAllData, {
-    // The rows are gone by now, so a failed clean-up must not report the erase as failed.
-    onSuccess: () => Promise.allSettled([files.deleteCachedFiles(), database.compact()]),
+    // The rows are gone by now, so a failed step stops neither the next one nor the erase.
+    async onSuccess() {
+      // The reminder rebuild that follows every write cancels nothing when its read fails.
+      await notifier.cancelAll().catch(() => {});
+      await files.deleteCachedFiles().catch(() => {});
+      await database.compact().catch(() => {});
+    },
   });
 }

@@ -31,9 +31,9 @@ function Progress({ title, fraction }) {
 
 export function RestoreScreen({ navigation }) {
   const [progress, setProgress] = useState(0);
+  const [backup, setBackup] = useState(null);
   const pickMutation = usePickBackup(setProgress);
   const restoreMutation = useRestoreBackup();
-  const backup = pickMutation.data;
 
   usePreventRemove(restoreMutation.isPending, () => showMessage('Restoring, one moment'));
   useEffect(() => {
@@ -45,7 +45,11 @@ export function RestoreScreen({ navigation }) {
 
   function pickBackup() {
     setProgress(0);
-    pickMutation.mutate();
+    pickMutation.mutate(undefined, {
+      // A cancelled picker gives null, and the backup that was checked before stays on screen.
+      onSuccess: (pickedBackup) => setBackup(pickedBackup ?? backup),
+      onError: () => setBackup(null),
+    });
   }
 
   function restoreBackup() {
