@@ -1,7 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
-import { ReadError } from '../QueryContent';
+import { QueryContent } from '../QueryContent';
 import { SectionLabel } from '../SectionLabel';
 import { useContentStyle } from './useContentStyle';
 
@@ -11,6 +11,8 @@ import { useContentStyle } from './useContentStyle';
  */
 export function PagedList({ query, getGroupTitle, renderRecord, header, emptyState }) {
   const records = query.data ?? [];
+  // Read during render: TanStack Query re-renders only for the result properties that were read.
+  const canFetchNextPage = !query.isFetching && query.hasNextPage && !query.isError;
 
   function renderItem({ item, index }) {
     const title = getGroupTitle(item);
@@ -24,7 +26,7 @@ export function PagedList({ query, getGroupTitle, renderRecord, header, emptySta
   }
 
   function fetchNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
+    if (canFetchNextPage) {
       query.fetchNextPage();
     }
   }
@@ -38,8 +40,7 @@ export function PagedList({ query, getGroupTitle, renderRecord, header, emptySta
       onEndReached={fetchNextPage}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.group}
-      ListEmptyComponent={query.isSuccess ? emptyState : null}
-      ListFooterComponent={query.isError ? <ReadError onRetry={query.refetch} /> : null}
+      ListEmptyComponent={<QueryContent query={query}>{() => emptyState}</QueryContent>}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={useContentStyle()}

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { listDates } from '../../../src/lib/calendarDate';
 import { buildJournalEntry } from '../../support/builders';
 import { writeEntry } from '../../support/journalActions';
-import { fillField, openTab, pressButton } from '../../support/playerActions';
+import { fillField, openTab, pressButton, selectOption } from '../../support/playerActions';
 import { renderApp, resumeApp } from '../../support/renderApp';
 import { scrollListToEnd } from '../../support/scrollListToEnd';
 
@@ -63,6 +63,19 @@ describe('the list', () => {
   test('loads the next page at the end of the first', async () => {
     await openJournal({ journalEntries: buildEntries('2027-01-01', '2027-01-31') });
     expect(screen.queryByText('Notes of 2027-01-01')).not.toBeOnTheScreen();
+
+    await scrollListToEnd(30);
+
+    expect(screen.getByText('Notes of 2027-01-01')).toBeOnTheScreen();
+  });
+
+  test('still loads the next page after a save on another screen', async () => {
+    await openJournal({ journalEntries: buildEntries('2027-01-01', '2027-01-31') });
+    await openTab('Today');
+    await pressButton('Settings');
+    await selectOption('Sunday');
+    await pressButton('Back');
+    await openTab('Journal');
 
     await scrollListToEnd(30);
 
