@@ -9,11 +9,13 @@ import {
 
 const SCHEDULE_COUNT = 15;
 const DAY_COUNT = 120;
-const LONG_SENTENCE = 'Weak-foot finishing from the edge of the box under pressure. ';
+const LONG_SENTENCE = 'Weak-foot finishing from the edge of the box at full pace. ';
 const UNBROKEN_TITLE = 'W'.repeat(60);
 
 function createText(length) {
-  return LONG_SENTENCE.repeat(40).slice(0, length).trim();
+  // Ends on a whole word, so that a cut-off word in a screenshot always means a layout fault.
+  const text = LONG_SENTENCE.repeat(40);
+  return text.slice(0, text.lastIndexOf(' ', length));
 }
 
 /** Every limit at once: 15 sessions a day, the longest texts and six-digit totals. */

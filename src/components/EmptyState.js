@@ -23,7 +23,7 @@ export function EmptyState({ icon, iconColor, title, message, children }) {
 }
 
 const styles = StyleSheet.create({
-  container: { gap: spacing.md, padding: spacing.lg },
+  container: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, padding: spacing.lg },
   text: { gap: spacing.sm, marginTop: spacing.md, marginBottom: spacing.sm },
   message: { fontSize: 15 },
 });

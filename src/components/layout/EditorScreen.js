@@ -10,12 +10,14 @@ import { Button } from '../Button';
 import { Screen } from './Screen';
 import { StackHeader } from './StackHeader';
 
+/** Repeats the first error beside Save, because its field may be scrolled out of view. */
 function ValidationNotice({ control }) {
   const { errors } = useFormState({ control });
+  const [firstError] = Object.values(errors);
   return (
-    Object.keys(errors).length > 0 && (
+    firstError && (
       <AppText variant="caption" color={colors.error} isCentered isCompact>
-        Fix what is marked in red, then save again.
+        Not saved yet. {firstError.message}.
       </AppText>
     )
   );

@@ -9,6 +9,7 @@ export function useContentStyle() {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   return {
+    flexGrow: 1,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl + (hasTabBar ? 0 : insets.bottom),

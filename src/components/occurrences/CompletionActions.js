@@ -43,7 +43,7 @@ export function CompletionActions({ completion, onEdit, onDeleted }) {
       />
       {isConfirming && (
         <ConfirmDialog
-          title="Remove this session?"
+          title="Remove this logged session?"
           message={EXPIRED_COMPLETION_WARNING}
           confirmLabel="Remove"
           onConfirm={deleteCompletion}

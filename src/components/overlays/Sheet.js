@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useOpenOverlayFlag } from '../../hooks/useOpenOverlay';
 import { useUnsavedInputFlag } from '../../hooks/useUnsavedInput';
+import { hideToast } from '../../lib/toast';
 import { colors, durations, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { Row } from '../layout/Row';
@@ -27,6 +28,8 @@ export function Sheet({ label, header, hasUnsavedInput = false, onClose, childre
   useBackButton(requestClose);
   useOpenOverlayFlag();
   useUnsavedInputFlag(hasUnsavedInput);
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(hideToast, []);
   // A tapped reminder can navigate away from the screen that owns the sheet.
   useEffect(
     () => (hasUnsavedInput ? undefined : navigation.addListener('blur', onClose)),

@@ -9,8 +9,8 @@ import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Row } from '../layout/Row';
 
-// Clears the tab bar and an editor's Save button.
-const BOTTOM_CLEARANCE = 84;
+// Clears the tab bar and Today's Quick log button, so that a tap meant for it cannot land on Undo.
+const BOTTOM_CLEARANCE = 142;
 
 function ToastContent({ type, text1: message, props: { onUndo }, hide }) {
   const isError = type === 'error';
@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
   },
   error: { borderColor: colors.error },
   // A toast with no button lets taps through to the controls that it covers.
-  passive: { pointerEvents: 'none' },
+  passive: { paddingRight: 14, pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md },
 });

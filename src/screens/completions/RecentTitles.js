@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Chip } from '../../components/forms/Chip';
 import { ChipScroller } from '../../components/forms/ChipScroller';
 import { Field } from '../../components/forms/Field';
@@ -19,6 +21,7 @@ export function RecentTitles({ onSelect }) {
             label={suggestion.title}
             icon={CATEGORIES[suggestion.category].icon}
             iconColor={categoryColors[suggestion.category]}
+            style={styles.chip}
             onPress={() => onSelect(suggestion)}
           />
         ))}
@@ -26,3 +29,7 @@ export function RecentTitles({ onSelect }) {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 260 },
+});

@@ -145,6 +145,7 @@ export function JournalForm({ journalDay, onDateChange }) {
           icon="weather-night"
           variant="outline"
           isSmall
+          isBusy={switchMutation.isPending}
           onPress={() => switchDate(addDays(today, -1))}
         />
       )}

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/layout/Screen';
@@ -30,7 +28,7 @@ function getExplanation(startupError) {
 export function RecoveryScreen({ startupError, onRetry }) {
   return (
     <Screen>
-      <ScrollContent style={styles.content}>
+      <ScrollContent>
         <EmptyState
           icon="whistle-outline"
           iconColor={colors.warning}
@@ -42,7 +40,3 @@ export function RecoveryScreen({ startupError, onRetry }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center' },
-});

@@ -23,7 +23,7 @@ function describePickError(error) {
 
 function Progress({ title, fraction }) {
   return (
-    <EmptyState icon="tray-arrow-down" title={title} message="Keep Keepup open for a moment.">
+    <EmptyState icon="tray-arrow-down" title={title} message="Leave the app open for a moment.">
       <ProgressBar percent={Math.round(fraction * 100)} label={title} />
     </EmptyState>
   );

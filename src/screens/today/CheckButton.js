@@ -11,6 +11,7 @@ import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { colors, durations, radii, shadows, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
+const ICON_COLORS = { done: colors.onAccent, skipped: colors.textMuted };
 const LONG_PRESS_ACTIONS = [{ name: 'longpress', label: 'Log the planned minutes' }];
 
 /** Returns a style that pops when `isDone` turns true, but not when it starts out true. */
@@ -34,9 +35,8 @@ function usePopStyle(isDone) {
 }
 
 export function CheckButton({ title, status, onPress, onLogPlannedMinutes }) {
-  const isDone = status === 'done';
   const isOpen = status === 'due' || status === 'missed';
-  const popStyle = usePopStyle(isDone);
+  const popStyle = usePopStyle(status === 'done');
   const longPressProps = isOpen && {
     onLongPress: onLogPlannedMinutes,
     accessibilityActions: LONG_PRESS_ACTIONS,
@@ -53,7 +53,7 @@ export function CheckButton({ title, status, onPress, onLogPlannedMinutes }) {
         <Icon
           name={status === 'skipped' ? 'debug-step-over' : 'check'}
           size={26}
-          color={isDone ? colors.onAccent : colors.inactive}
+          color={ICON_COLORS[status] ?? colors.inactive}
         />
       </Animated.View>
     </Touchable>

@@ -112,7 +112,7 @@ describe('the form', () => {
 
     await selectOption('None');
 
-    expect(screen.queryByText(/^Fix what is marked in red/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/Not saved yet/)).not.toBeOnTheScreen();
   });
 
   test('edits a goal and keeps its progress', async () => {

@@ -45,7 +45,7 @@ describe('a new session', () => {
 
     await selectOption('Daily');
 
-    expect(screen.queryByText(/Fix what is marked in red/)).not.toBeOnTheScreen();
+    expect(screen.queryByText(/Not saved yet/)).not.toBeOnTheScreen();
   });
 
   test('saves a monthly recurrence', async () => {
