@@ -14,3 +14,14 @@ style.textContent = `
   input:focus { outline: none; }
 `;
 document.head.append(style);
+
+// A browser scrolls a clipped view to reveal a control, which displaces a sheet that is still opening.
+document.addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflowY === 'hidden') {
+      target.scrollTop = 0;
+    }
+  },
+  { capture: true },
+);

@@ -69,6 +69,7 @@ export const SESSION_STATES = [
       fillField('Title', 'Juggling'),
       pressRadio('Daily'),
       pressButton('Save session'),
+      waitForText('1 active'),
       pressButton(/^Juggling/),
     ],
     expectedText: 'Past 8 weeks',

@@ -1,6 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import {
   chooseBackupFile,
   EMPTY,
@@ -25,6 +27,10 @@ function createInvalidBackupFile() {
     mimeType: 'application/json',
     buffer: Buffer.from(JSON.stringify(backup)),
   };
+}
+
+async function waitForProgress(app) {
+  await expect(app.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', /^[1-9]\d$/);
 }
 
 export const SETTINGS_STATES = [
@@ -77,7 +83,12 @@ export const SETTINGS_STATES = [
   {
     name: 'restore-progress',
     searchParams: { fault: 'stalled-restore' },
-    steps: [...OPEN_RESTORE, chooseBackupFile(BACKUP_PATH), pressButton('Restore')],
+    steps: [
+      ...OPEN_RESTORE,
+      chooseBackupFile(BACKUP_PATH),
+      pressButton('Restore'),
+      waitForProgress,
+    ],
     expectedText: 'Restoring your backup',
   },
   {

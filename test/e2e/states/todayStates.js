@@ -75,7 +75,14 @@ export const TODAY_STATES = [
   },
   {
     name: 'today-read-error',
-    steps: [...PAUSE_ALL, waitForText('5 sessions paused'), failReads(), openTab('Today')],
+    // A save makes Today read its data again when it is next shown.
+    steps: [
+      openTab('Goals'),
+      pressButton('Use 67%'),
+      waitForText('69%'),
+      failReads(),
+      openTab('Today'),
+    ],
     expectedText: READ_ERROR_TEXT,
   },
   { name: 'completion-sheet', steps: [OPEN_SHEET], expectedText: 'Skip this day' },
