@@ -109,6 +109,7 @@ const RESTRICTED_IMPORTS = [
   },
   { regex: '^react-native$', importNames: ['Alert'], message: 'Use a react-native-paper dialog.' },
   { regex: '^(axios|expo/fetch)$', message: NETWORK_MESSAGE },
+  { regex: '^expo-background-task$', message: 'Its tasks run only while a network is available.' },
 ];
 
 const DEVICE_MODULE_IMPORTS = {

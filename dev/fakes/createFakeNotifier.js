@@ -4,7 +4,7 @@
  */
 export function createFakeNotifier({ permission = 'granted', promptAnswer = 'granted' } = {}) {
   const changeListeners = new Set();
-  let state = { permission, pendingReminders: [], promptCount: 0 };
+  let state = { permission, pendingReminders: [], promptCount: 0, dismissCount: 0 };
   let responseListener = null;
   let undeliveredResponse = null;
   let callsUntilFailure = Infinity;
@@ -31,6 +31,7 @@ export function createFakeNotifier({ permission = 'granted', promptAnswer = 'gra
     },
     cancel: async (osId) => removeReminders((reminder) => reminder.osId === osId),
     cancelAll: async () => removeReminders(() => true),
+    dismissAll: async () => updateState({ dismissCount: state.dismissCount + 1 }),
     getPermissionStatus: async () => state.permission,
     async requestPermission() {
       if (state.permission === 'undetermined') {

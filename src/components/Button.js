@@ -29,7 +29,10 @@ export function Button({
   const color = CONTENT_COLORS[variant];
   const borderRadius = isRound ? radii.round : radii.button;
   return (
-    <View style={[styles[variant], { borderRadius }, disabled && styles.disabled, style]}>
+    <View
+      collapsable={false}
+      style={[styles[variant], { borderRadius }, disabled && styles.disabled, style]}
+    >
       {variant === 'primary' && <GradientFill borderRadius={borderRadius} />}
       <TouchableRipple
         role="button"

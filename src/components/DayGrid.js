@@ -21,16 +21,18 @@ export function DayButton(props) {
 
 export function DayCircle({ text, isSelected }) {
   return (
-    <View style={[styles.circle, isSelected && styles.selectedCircle]}>
-      {isSelected && <GradientFill />}
-      <AppText
-        variant="rowTitle"
-        color={isSelected ? colors.onAccent : colors.textSecondary}
-        isCompact
-        style={styles.text}
-      >
-        {text}
-      </AppText>
+    <View style={styles.circleFrame}>
+      <View style={[styles.circle, isSelected && styles.selectedCircle]}>
+        {isSelected && <GradientFill />}
+        <AppText
+          variant="rowTitle"
+          color={isSelected ? colors.onAccent : colors.textSecondary}
+          isCompact
+          style={styles.text}
+        >
+          {text}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -39,9 +41,10 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   // Just under a seventh, because a rounding error in the sum would wrap the last column.
   button: { width: '14.28%', alignItems: 'center', gap: 6, padding: 2 },
+  // On one view, Yoga would derive the height from the width before applying maxWidth.
+  circleFrame: { width: '100%', maxWidth: TOUCH_TARGET_SIZE },
   circle: {
     width: '100%',
-    maxWidth: TOUCH_TARGET_SIZE,
     aspectRatio: 1,
     borderRadius: radii.round,
     alignItems: 'center',

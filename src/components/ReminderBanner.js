@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 export function ReminderBanner({ hasUnsavedReminder = false }) {
   const { isBlocked, permission } = useReminderStatus();
   const repairPermission = usePermissionRepair();
-  if (!isBlocked && !(hasUnsavedReminder && permission === 'denied')) {
+  if (!isBlocked && !(hasUnsavedReminder && permission !== 'granted')) {
     return null;
   }
   return (

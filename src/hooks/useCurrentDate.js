@@ -1,7 +1,7 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 
 import { addDays, toLocalDate, toLocalInstant } from '../lib/calendarDate';
-import { useForeground } from './useForeground';
+import { useForeground } from './useAppState';
 import { useServices } from './useServices';
 
 const CurrentDateContext = createContext(null);
@@ -35,9 +35,13 @@ export function useCurrentDate() {
   return useContext(CurrentDateContext);
 }
 
-/** The date on which the calling component mounted. A form keeps it past midnight. */
+/**
+ * The date on which the calling component mounted. A form keeps it past midnight. It comes from the
+ * clock, because a reminder tap can open a form before the foreground event updates the context.
+ */
 export function useOpeningDate() {
-  const [openingDate] = useState(useCurrentDate());
+  const { clock } = useServices();
+  const [openingDate] = useState(() => toLocalDate(clock.getNow()));
   return openingDate;
 }
 

@@ -1,7 +1,7 @@
 import { useIsMutating } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
-import { useForeground } from './useForeground';
+import { useForeground } from './useAppState';
 import { useHasOpenOverlay } from './useOpenOverlay';
 import { useServices } from './useServices';
 import { useHasUnsavedInput } from './useUnsavedInput';

@@ -1,6 +1,12 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
+
+// Neither VoiceOver nor TalkBack reads out text that appears with the alert role.
+function announceFirstError(errors) {
+  AccessibilityInfo.announceForAccessibility(Object.values(errors)[0].message);
+}
 
 /**
  * A form that saves at most once. `saveValues(values)` is a mutation that reports its own failure;
@@ -26,5 +32,5 @@ export function useValidatedForm({ schema, defaultValues, saveValues, onSaved })
     onSaved(result, values);
   }
 
-  return { form, submitForm: () => form.handleSubmit(saveOnce)() };
+  return { form, submitForm: () => form.handleSubmit(saveOnce, announceFirstError)() };
 }

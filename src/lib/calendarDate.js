@@ -93,6 +93,12 @@ export function toLocalTime(instant) {
     .join(':');
 }
 
+/** Returns the 'HH:mm' time `minuteCount` minutes before `time`, wrapping at midnight. */
+export function subtractMinutes(time, minuteCount) {
+  const milliseconds = Date.parse(`${MAX_DATE}T${time}Z`) - minuteCount * 60_000;
+  return new Date(milliseconds).toISOString().slice(11, 16);
+}
+
 /** The default `time` is noon because daylight saving never skips it. */
 export function toLocalInstant(date, time = '12:00') {
   const [year, month, monthDay] = date.split('-').map(Number);

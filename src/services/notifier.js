@@ -30,6 +30,15 @@ async function registerChannelAndCategory() {
   ]);
 }
 
+/** Android lets the player block one channel while the app's own permission stays granted. */
+async function isChannelBlocked() {
+  if (Platform.OS !== 'android') {
+    return false;
+  }
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 function toPermissionStatus({ status, granted, canAskAgain, ios }) {
   // iOS reports provisional authorization as 'undetermined', although it delivers notifications.
   if (status === 'granted' || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL) {
@@ -78,8 +87,13 @@ export function createNotifier() {
     return Notifications.cancelAllScheduledNotificationsAsync();
   }
 
+  function dismissAll() {
+    return Notifications.dismissAllNotificationsAsync();
+  }
+
   async function getPermissionStatus() {
-    return toPermissionStatus(await Notifications.getPermissionsAsync());
+    const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+    return status === 'granted' && (await isChannelBlocked()) ? 'denied' : status;
   }
 
   async function requestPermission() {
@@ -125,6 +139,7 @@ export function createNotifier() {
     schedule,
     cancel,
     cancelAll,
+    dismissAll,
     getPermissionStatus,
     requestPermission,
     subscribeToResponses,

@@ -9,6 +9,7 @@ import {
   isValidDate,
   listDates,
   listWeekdays,
+  subtractMinutes,
   toDate,
   toDay,
   toLocalDate,
@@ -101,3 +102,10 @@ test.each(['2027-02-29', '2027-13-01', '2027-3-1', '2027-03-01T00:00', ''])(
     expect(isValidDate(date)).toBe(false);
   },
 );
+
+test.each([
+  ['17:00', 30, '16:30'],
+  ['00:15', 30, '23:45'],
+])('%s minus %i minutes is %s', (time, minuteCount, expectedTime) => {
+  expect(subtractMinutes(time, minuteCount)).toBe(expectedTime);
+});

@@ -21,6 +21,7 @@ const FORBIDDEN_SOURCES = [
   ['export default __DEV__;', 'no-restricted-globals'],
   ["export { Alert } from 'react-native';", 'no-restricted-imports'],
   ["import 'date-fns';", 'no-restricted-imports'],
+  ["import 'expo-background-task';", 'no-restricted-imports'],
   ["import '@expo/vector-icons';", 'no-restricted-imports'],
   ["import '@expo-google-fonts/dm-sans';", 'no-restricted-imports'],
   ["import 'expo';", 'no-restricted-imports'],

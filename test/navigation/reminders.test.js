@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { buildCompletions, buildPause, buildSchedule } from '../support/builders';
+import { buildCompletion, buildCompletions, buildPause, buildSchedule } from '../support/builders';
 import {
   fillField,
   longPressButton,
@@ -269,4 +269,26 @@ describe('"Mark done"', () => {
 
     expect(await app.listRows('completions')).toMatchObject([{ note: 'Left foot only' }]);
   });
+});
+
+test("offers to log today's reminder when its tap arrives before the foreground event", async () => {
+  const app = await renderApp(SEED);
+  jest.setSystemTime(new Date('2027-03-02T17:01'));
+
+  await app.tapReminder('session:juggling:2027-03-02');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeOnTheScreen();
+});
+
+test('closes the share sheet when a reminder opens Today', async () => {
+  const app = await renderApp({
+    schedules: [buildSchedule({ id: 'juggling', title: 'Juggling' })],
+    completions: [buildCompletion()],
+  });
+  await openTab('Stats');
+  await pressButton('Share with a coach');
+
+  await app.tapReminder('session:juggling:2027-03-01', 'markDone');
+
+  expect(screen.getByRole('button', { name: 'Juggling, done' })).toBeOnTheScreen();
 });

@@ -3,14 +3,16 @@ import { Platform } from 'react-native';
 import { createNotifier } from '../../src/services/notifier';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   IosAuthorizationStatus: { PROVISIONAL: 3 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(),
   cancelAllScheduledNotificationsAsync: jest.fn(),
   cancelScheduledNotificationAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -42,6 +44,12 @@ test('shows a notification that arrives in the foreground', async () => {
     shouldPlaySound: true,
     shouldSetBadge: false,
   });
+});
+
+test('dismisses the notifications that were already delivered', async () => {
+  await notifier.dismissAll();
+
+  expect(Notifications.dismissAllNotificationsAsync).toHaveBeenCalledTimes(1);
 });
 
 describe('scheduling', () => {
@@ -136,6 +144,15 @@ describe('permission', () => {
     Notifications.getPermissionsAsync.mockResolvedValue(permission);
 
     expect(await notifier.getPermissionStatus()).toBe(expectedStatus);
+  });
+
+  test('reports a blocked reminders channel as denied, on Android only', async () => {
+    Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
+    Notifications.getNotificationChannelAsync.mockResolvedValue({ importance: 2 });
+
+    expect(await notifier.getPermissionStatus()).toBe(
+      Platform.select({ android: 'denied', ios: 'granted' }),
+    );
   });
 
   test('resolves to the status after the prompt', async () => {

@@ -40,6 +40,10 @@ export async function waitUntilSettled() {
   }
 }
 
+export async function leaveApp() {
+  await act(async () => [...appStateListeners].forEach((listener) => listener('background')));
+}
+
 /** Returns the app to the foreground, at the local time `now` if it is given. */
 export async function resumeApp(now) {
   if (now) {

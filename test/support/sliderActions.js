@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { waitUntilSettled } from './renderApp';
 
 export function getSlider(label) {
-  return screen.getByRole('slider', { name: label });
+  return screen.getByRole('adjustable', { name: label });
 }
 
 /** The native control that receives touches. Screen readers see only its wrapper. */

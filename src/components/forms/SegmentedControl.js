@@ -6,8 +6,11 @@ import { Touchable } from '../Touchable';
 
 const INSET = 3;
 
-/** `options` are `{ value, label }`, with an optional longer `accessibilityLabel`. */
-export function SegmentedControl({ label, options, value, onChange }) {
+/**
+ * `options` are `{ value, label }`, with an optional longer `accessibilityLabel`. The control fills
+ * its line unless `isInline` is set.
+ */
+export function SegmentedControl({ label, options, value, isInline, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -18,10 +21,14 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
-            style={styles.target}
+            style={[styles.target, !isInline && styles.growingTarget]}
             onPress={() => onChange(option.value)}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* Android loses the radius of a flattened view that later gains a colour. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <AppText variant="strong" color={isSelected ? colors.accent : colors.textSecondary}>
                 {option.label}
               </AppText>
@@ -42,9 +49,10 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  target: { flexGrow: 1, minHeight: TOUCH_TARGET_SIZE, padding: INSET },
+  target: { padding: INSET },
+  growingTarget: { flexGrow: 1 },
   segment: {
-    flexGrow: 1,
+    minHeight: TOUCH_TARGET_SIZE - 2 * INSET,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

@@ -1,9 +1,13 @@
 import { useState } from 'react';
 
-import { useDeleteCompletion } from '../../features/completions/completionHooks';
+import {
+  useDeleteCompletion,
+  useRestoreCompletion,
+} from '../../features/completions/completionHooks';
 import { isLoggableDate } from '../../features/completions/lateLogging';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatMinutes } from '../../lib/formatText';
+import { showUndoMessage } from '../../lib/toast';
 import { colors } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -17,12 +21,20 @@ export const EXPIRED_COMPLETION_WARNING =
 export function CompletionActions({ completion, onEdit, onDeleted }) {
   const today = useCurrentDate();
   const deleteMutation = useDeleteCompletion();
+  const restoreMutation = useRestoreCompletion();
   const [isConfirming, setIsConfirming] = useState(false);
   const canLogAgain = isLoggableDate(completion.occurrenceDate, today);
 
   function deleteCompletion() {
     setIsConfirming(false);
-    deleteMutation.mutate(completion.id, { onSuccess: onDeleted });
+    deleteMutation.mutate(completion.id, {
+      onSuccess() {
+        onDeleted();
+        showUndoMessage(`${completion.title}: ${formatMinutes(completion.minutes)} removed`, () =>
+          restoreMutation.mutate(completion),
+        );
+      },
+    });
   }
 
   return (

@@ -18,6 +18,7 @@ import { OccurrenceForm } from './OccurrenceForm';
 /** Logs, edits, undoes or skips one occurrence, whose status is done, due, missed or skipped. */
 export function OccurrenceSheet({ occurrence, onClose }) {
   const { schedule, date, status, completion } = occurrence;
+  const { title, category } = completion ?? schedule;
   const today = useCurrentDate();
   const isLoggable = isLoggableDate(date, useOpeningDate());
   const canSkip = isLoggable && (status === 'due' || status === 'missed');
@@ -83,11 +84,11 @@ export function OccurrenceSheet({ occurrence, onClose }) {
 
   return (
     <Sheet
-      label={schedule.title}
+      label={title}
       header={
         <ItemSummary
-          tile={<CategoryTile category={schedule.category} />}
-          title={schedule.title}
+          tile={<CategoryTile category={category} />}
+          title={title}
           details={joinDetails(
             formatRelativeDate(date, today),
             `${formatMinutes(schedule.plannedMinutes)} planned`,

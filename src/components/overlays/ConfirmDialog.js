@@ -14,6 +14,7 @@ export function ConfirmDialog({
   confirmLabel,
   confirmVariant = 'danger',
   cancelLabel = 'Cancel',
+  extraButton,
   onConfirm,
   onCancel,
 }) {
@@ -33,6 +34,7 @@ export function ConfirmDialog({
               {message}
             </AppText>
             <Button label={confirmLabel} variant={confirmVariant} onPress={onConfirm} />
+            {extraButton}
             <Button label={cancelLabel} variant="text" onPress={onCancel} />
           </View>
         </ScrollView>
@@ -41,13 +43,14 @@ export function ConfirmDialog({
   );
 }
 
-export function DiscardDialog({ onDiscard, onCancel }) {
+export function DiscardDialog({ extraButton, onDiscard, onCancel }) {
   return (
     <ConfirmDialog
       title="Discard your changes?"
       message="What you entered here hasn't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
+      extraButton={extraButton}
       onConfirm={onDiscard}
       onCancel={onCancel}
     />
@@ -56,7 +59,7 @@ export function DiscardDialog({ onDiscard, onCancel }) {
 
 const styles = StyleSheet.create({
   dialog: {
-    maxHeight: '90%',
+    flexShrink: 1,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,

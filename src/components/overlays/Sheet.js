@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,8 +28,11 @@ export function Sheet({ label, header, hasUnsavedInput = false, onClose, childre
   useBackButton(requestClose);
   useOpenOverlayFlag();
   useUnsavedInputFlag(hasUnsavedInput);
-  // An earlier toast would cover the sheet's buttons.
-  useEffect(hideToast, []);
+  useEffect(() => {
+    // Either would cover the sheet's buttons.
+    hideToast();
+    Keyboard.dismiss();
+  }, []);
   // A tapped reminder can navigate away from the screen that owns the sheet.
   useEffect(
     () => (hasUnsavedInput ? undefined : navigation.addListener('blur', onClose)),

@@ -2,13 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { useUnsavedInputFlag } from '../../hooks/useUnsavedInput';
+import { Button } from '../Button';
 import { DiscardDialog } from './ConfirmDialog';
 
 /**
  * Asks before a screen with unsaved input is left. The screen renders `discardDialog`, and leaves
  * without the question through `exitScreen`, which goes back unless it is given another navigation.
+ * With `saveDraft(onSaved)`, the question also offers to keep the input as a draft.
  */
-export function useExitGuard(hasUnsavedInput, onDiscard) {
+export function useExitGuard(hasUnsavedInput, { onDiscard, saveDraft } = {}) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isExitingRef = useRef(false);
@@ -29,14 +31,30 @@ export function useExitGuard(hasUnsavedInput, onDiscard) {
     }
   }
 
-  function discardInput() {
+  function continueExit() {
     setBlockedAction(null);
-    onDiscard?.();
     exitScreen(() => navigation.dispatch(blockedAction));
   }
 
+  function discardInput() {
+    onDiscard?.();
+    continueExit();
+  }
+
   const discardDialog = blockedAction && (
-    <DiscardDialog onDiscard={discardInput} onCancel={() => setBlockedAction(null)} />
+    <DiscardDialog
+      extraButton={
+        saveDraft && (
+          <Button
+            label="Keep as a draft"
+            variant="outline"
+            onPress={() => saveDraft(continueExit)}
+          />
+        )
+      }
+      onDiscard={discardInput}
+      onCancel={() => setBlockedAction(null)}
+    />
   );
   return { exitScreen, discardDialog };
 }

@@ -10,6 +10,7 @@ import {
   deleteCompletion,
   listCompletionPage,
   listRecentTitles,
+  restoreCompletion,
   updateCompletion,
 } from './completionRepository';
 
@@ -37,6 +38,7 @@ export function useCreateCompletion() {
 
 export const useUpdateCompletion = () => useDatabaseMutation(updateCompletion);
 export const useDeleteCompletion = () => useDatabaseMutation(deleteCompletion);
+export const useRestoreCompletion = () => useDatabaseMutation(restoreCompletion);
 
 export function useRecentTitles() {
   return useDatabaseQuery('recentTitles', listRecentTitles, RECENT_TITLE_COUNT);

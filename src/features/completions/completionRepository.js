@@ -17,6 +17,11 @@ export async function createCompletion(connection, values, { timestamp, createId
   return changes > 0 ? id : null;
 }
 
+/** Puts a deleted completion back, unless its occurrence has been logged again since. */
+export async function restoreCompletion(connection, completion) {
+  await insertRow(connection, 'completions', completion, 'ON CONFLICT DO NOTHING');
+}
+
 export async function updateCompletion(connection, { id, ...changes }) {
   await updateRow(connection, 'completions', id, changes);
 }

@@ -32,6 +32,7 @@ export function useJournalDay(date) {
 
 export const useSaveJournalEntry = () => useDatabaseMutation(saveJournalEntry);
 export const useDeleteJournalEntry = () => useDatabaseMutation(deleteJournalEntry);
+export const useSaveJournalDraft = () => useDatabaseMutation(saveJournalDraft);
 export const useSwitchJournalDate = () => useDatabaseMutation(switchJournalDate);
 
 /** Returns a function that stores the draft of `date`, or deletes it when `values` is null. */

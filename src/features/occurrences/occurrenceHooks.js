@@ -4,6 +4,7 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDatabaseMutation, useDatabaseQuery } from '../../hooks/useDatabase';
 import { useServices } from '../../hooks/useServices';
 import { toLocalDate } from '../../lib/calendarDate';
+import { formatInlineDate } from '../../lib/formatDate';
 import { formatMinutes } from '../../lib/formatText';
 import { showError, showMessage, showUndoMessage } from '../../lib/toast';
 import { useCompletionFeedback, useDeleteCompletion } from '../completions/completionHooks';
@@ -59,16 +60,19 @@ export function useSaveOccurrence() {
 
 /** Returns a function that logs an occurrence's planned minutes at once and offers Undo. */
 export function useLogPlannedMinutes() {
+  const { clock } = useServices();
   const playCompletionFeedback = useCompletionFeedback();
   const deleteMutation = useDeleteCompletion();
   const completeMutation = useDatabaseMutation(completeOccurrence, {
-    onSuccess(completionId, { schedule, minutes }) {
+    onSuccess(completionId, { schedule, date, minutes }) {
       if (completionId === null) {
         showMessage(`${schedule.title} is already done`);
         return;
       }
       playCompletionFeedback(completionId);
-      showUndoMessage(`${schedule.title}: ${formatMinutes(minutes)} logged`, () =>
+      const today = toLocalDate(clock.getNow());
+      const dateText = date === today ? '' : ` for ${formatInlineDate(date, today)}`;
+      showUndoMessage(`${schedule.title}: ${formatMinutes(minutes)} logged${dateText}`, () =>
         deleteMutation.mutate(completionId),
       );
     },

@@ -2,7 +2,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDatabaseQuery } from '../../hooks/useDatabase';
-import { useForeground } from '../../hooks/useForeground';
+import { useForeground } from '../../hooks/useAppState';
 import { useServices } from '../../hooks/useServices';
 import { hasReminderAfterPause } from './pauseForecast';
 

@@ -33,6 +33,7 @@ export function useEraseAllData() {
     async onSuccess() {
       // The reminder rebuild that follows every write cancels nothing when its read fails.
       await notifier.cancelAll().catch(() => {});
+      await notifier.dismissAll().catch(() => {});
       await files.deleteCachedFiles().catch(() => {});
       await database.compact().catch(() => {});
     },

@@ -23,7 +23,8 @@ export function ProgressSlider({ label, value, disabled, onDrag, onCommit }) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" does not give VoiceOver the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-disabled={disabled}
       aria-valuemin={0}
@@ -64,5 +65,6 @@ export function ProgressSlider({ label, value, disabled, onDrag, onCommit }) {
 
 const styles = StyleSheet.create({
   wrapper: { flex: 1 },
-  slider: { height: TOUCH_TARGET_SIZE },
+  // The library styles only its wrapper; in a row, the native view stretches to this height.
+  slider: { height: TOUCH_TARGET_SIZE, flexDirection: 'row' },
 });

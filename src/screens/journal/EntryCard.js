@@ -15,7 +15,7 @@ import { colors, radii, spacing } from '../../theme/tokens';
 
 function EnergyBolts({ energy }) {
   return (
-    <Row gap={0} role="img" aria-label={`Energy: ${energy} of ${ENERGY_LABELS.length}`}>
+    <Row gap={0} accessible role="img" aria-label={`Energy: ${energy} of ${ENERGY_LABELS.length}`}>
       {ENERGY_LABELS.map((label, index) => (
         <Icon
           key={label}
@@ -37,7 +37,7 @@ export const EntryCard = memo(function EntryCard({ entry, searchText }) {
       style={styles.card}
       onPress={() => navigation.navigate('JournalEditor', { date: entry.date })}
     >
-      <View role="img" aria-label={`Mood: ${mood.label}`} style={styles.mood}>
+      <View accessible role="img" aria-label={`Mood: ${mood.label}`} style={styles.mood}>
         <AppText allowFontScaling={false} style={styles.emoji}>
           {mood.emoji}
         </AppText>

@@ -15,6 +15,7 @@ import {
 import {
   useDeleteJournalEntry,
   useDraftAutosave,
+  useSaveJournalDraft,
   useSaveJournalEntry,
   useSwitchJournalDate,
 } from '../../features/journal/journalHooks';
@@ -70,6 +71,7 @@ export function JournalForm({ journalDay, onDateChange }) {
   const today = useCurrentDate();
   const saveMutation = useSaveJournalEntry();
   const deleteMutation = useDeleteJournalEntry();
+  const draftMutation = useSaveJournalDraft();
   const switchMutation = useSwitchJournalDate();
   const autosaveDraft = useDraftAutosave(date);
 
@@ -92,7 +94,10 @@ export function JournalForm({ journalDay, onDateChange }) {
   });
   const { control } = form;
   const isDirty = useWatch({ control, compute: hasChanges });
-  const { exitScreen, discardDialog } = useExitGuard(isDirty, () => autosaveDraft(null));
+  const { exitScreen, discardDialog } = useExitGuard(isDirty, {
+    onDiscard: () => autosaveDraft(null),
+    saveDraft: (onSuccess) => draftMutation.mutate({ date, ...form.getValues() }, { onSuccess }),
+  });
 
   const handleChange = useEffectEvent((values) =>
     autosaveDraft(hasChanges(values) ? values : null),
@@ -113,9 +118,12 @@ export function JournalForm({ journalDay, onDateChange }) {
     }
     const onSuccess = (draftDate) => {
       onDateChange(toDate);
-      if (draftDate === date) {
-        showMessage(`Your text for ${formatInlineDate(date, today)} is kept as a draft`);
-      }
+      const dateText = formatInlineDate(draftDate, today);
+      showMessage(
+        draftDate === date
+          ? `Your text for ${dateText} is kept as a draft`
+          : `Your text moved to ${dateText}`,
+      );
     };
     switchMutation.mutate({ fromDate: date, toDate, values: form.getValues() }, { onSuccess });
   }

@@ -96,9 +96,8 @@ const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: spacing.xs },
   option: { flex: 1, alignItems: 'center' },
   mood: {
-    width: '100%',
-    maxWidth: 54,
-    aspectRatio: 1,
+    width: 48,
+    height: 48,
     borderRadius: radii.round,
     borderWidth: 2,
     borderColor: colors.transparent,

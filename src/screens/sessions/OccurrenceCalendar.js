@@ -9,13 +9,14 @@ import { getMonth, getMonthDay } from '../../lib/calendarDate';
 import { formatDate, formatLongDate } from '../../lib/formatDate';
 import { colors, fonts, radii, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
+const CELL_PADDING = 2.5;
 const OPENABLE_STATUSES = ['done', 'missed', 'skipped', 'due'];
 const LEGEND_LABELS = { done: 'Done', missed: 'Missed', skipped: 'Skipped', paused: 'Paused' };
 const TEXT_COLORS = { done: colors.onAccent, missed: colors.error, due: colors.text };
 
 function DayCell({ date, status, isToday, onPress }) {
   const content = (
-    <View style={[styles.square, styles[status]]}>
+    <View collapsable={false} style={[styles.square, styles[status]]}>
       <AppText
         variant="secondary"
         color={TEXT_COLORS[status] ?? (isToday ? colors.accent : colors.textMuted)}
@@ -114,8 +115,13 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: 6 },
   month: { width: 32, paddingLeft: 6, fontSize: 11 },
   weekday: { flex: 1, letterSpacing: 0, marginBottom: spacing.xs },
-  cell: { flex: 1, minHeight: TOUCH_TARGET_SIZE, padding: 2.5 },
-  square: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radii.field },
+  cell: { flex: 1, padding: CELL_PADDING },
+  square: {
+    minHeight: TOUCH_TARGET_SIZE - 2 * CELL_PADDING,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+  },
   boldText: { fontFamily: fonts.bold },
   pausedText: { textDecorationLine: 'line-through' },
   done: { backgroundColor: colors.success },

@@ -33,7 +33,7 @@ function ReminderForecast({ pause }) {
   ) : (
     <Hint icon="bell-alert-outline" iconColor={colors.warning}>
       {
-        "That's too far ahead to set reminders now. Open Keepup near your return and they will start again."
+        'Your next session is too far ahead to set reminders now. Open Keepup near your return and they will start again.'
       }
     </Hint>
   );

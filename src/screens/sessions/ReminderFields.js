@@ -9,7 +9,10 @@ import { TimeButton } from '../../components/forms/TimeButton';
 import { Row } from '../../components/layout/Row';
 import { ReminderBanner } from '../../components/ReminderBanner';
 import { REMINDER_OFFSETS } from '../../features/schedules/scheduleSchema';
-import { spacing } from '../../theme/tokens';
+import { useIs24Hour } from '../../hooks/useCurrentDate';
+import { subtractMinutes } from '../../lib/calendarDate';
+import { formatTime } from '../../lib/formatDate';
+import { colors, spacing } from '../../theme/tokens';
 
 const OFFSET_LABELS = { 0: 'On time', 15: '15 min', 30: '30 min', 60: '1 hour' };
 const OFFSET_OPTIONS = REMINDER_OFFSETS.map((offset) => ({
@@ -19,6 +22,7 @@ const OFFSET_OPTIONS = REMINDER_OFFSETS.map((offset) => ({
 }));
 
 export function ReminderFields({ control }) {
+  const is24Hour = useIs24Hour();
   const { field: isOn } = useController({ control, name: 'reminderOn' });
   const { field: time } = useController({ control, name: 'reminderTime' });
   const { field: offset } = useController({ control, name: 'reminderOffsetMin' });
@@ -36,7 +40,12 @@ export function ReminderFields({ control }) {
         </Row>
         {isOn.value && (
           <>
-            <AppText variant="label">How early</AppText>
+            <Row isSpread isWrapping>
+              <AppText variant="label">How early</AppText>
+              <AppText variant="secondary" color={colors.accent}>
+                Reminds you at {formatTime(subtractMinutes(time.value, offset.value), is24Hour)}
+              </AppText>
+            </Row>
             <ChipGroup
               label="How early"
               options={OFFSET_OPTIONS}

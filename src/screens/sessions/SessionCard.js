@@ -12,19 +12,21 @@ import { StreakBadge } from '../../components/StreakBadge';
 import { describeRecurrence } from '../../features/schedules/recurrence';
 import { useSettings } from '../../features/settings/settingsHooks';
 import { useCurrentDate, useIs24Hour } from '../../hooks/useCurrentDate';
-import { formatTime } from '../../lib/formatDate';
+import { formatInlineDate, formatTime } from '../../lib/formatDate';
 import { formatNumber, joinDetails } from '../../lib/formatText';
 import { colors, spacing } from '../../theme/tokens';
 import { describePause } from './describePause';
 
 function StateLine({ schedule }) {
   const today = useCurrentDate();
+  const activeText =
+    schedule.startDate > today ? `Starts ${formatInlineDate(schedule.startDate, today)}` : 'Active';
   const color = schedule.paused ? colors.textSecondary : colors.success;
   return (
     <Row gap={spacing.xs}>
       <Icon name={schedule.paused ? 'pause-circle' : 'circle-medium'} size={14} color={color} />
       <AppText variant="secondary" color={color} style={styles.state}>
-        {schedule.paused ? describePause(schedule, today) : 'Active'}
+        {schedule.paused ? describePause(schedule, today) : activeText}
       </AppText>
     </Row>
   );

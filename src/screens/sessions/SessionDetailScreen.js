@@ -11,31 +11,13 @@ import { OccurrenceSheet } from '../../components/occurrences/OccurrenceSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { useOccurrenceReader, useScheduleDetail } from '../../features/occurrences/occurrenceHooks';
 import { describeRecurrence } from '../../features/schedules/recurrence';
-import { usePauseSchedules, useResumeSchedules } from '../../features/schedules/scheduleHooks';
 import { useSettings } from '../../features/settings/settingsHooks';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatInlineDate } from '../../lib/formatDate';
 import { formatMinutes, joinDetails } from '../../lib/formatText';
 import { describePause } from './describePause';
 import { OccurrenceCalendar } from './OccurrenceCalendar';
-
-function PauseButton({ schedule }) {
-  const today = useCurrentDate();
-  const pauseMutation = usePauseSchedules();
-  const resumeMutation = useResumeSchedules();
-  const scheduleIds = [schedule.id];
-  return schedule.paused ? (
-    <Button label="Resume" icon="play" onPress={() => resumeMutation.mutate({ scheduleIds })} />
-  ) : (
-    <Button
-      label="Pause"
-      icon="pause"
-      variant="outline"
-      isBusy={pauseMutation.isPending}
-      onPress={() => pauseMutation.mutate({ scheduleIds, startDate: today, endDate: null })}
-    />
-  );
-}
+import { PauseButton } from './PauseButton';
 
 function SessionDetail({ detail: { schedule, streaks, totals, nextDate, calendar }, onOpenDate }) {
   const today = useCurrentDate();

@@ -46,9 +46,7 @@ export function DataSettings() {
           onPress={() => setIsErasing(true)}
         />
       </SettingsGroup>
-      {isErasing && (
-        <EraseSheet onErased={() => navigation.popToTop()} onClose={() => setIsErasing(false)} />
-      )}
+      {isErasing && <EraseSheet onClose={() => setIsErasing(false)} />}
     </>
   );
 }

@@ -7,19 +7,19 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { useEraseAllData } from '../../features/settings/settingsHooks';
 import { eraseFormSchema } from '../../features/settings/settingsSchema';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
-import { showMessage } from '../../lib/toast';
 import { colors } from '../../theme/tokens';
+import { useScreenReset } from './useScreenReset';
 
-export function EraseSheet({ onErased, onClose }) {
+export function EraseSheet({ onClose }) {
   const eraseMutation = useEraseAllData();
+  const resetScreens = useScreenReset();
   const { form, submitForm } = useValidatedForm({
     schema: eraseFormSchema,
     defaultValues: { confirmation: '' },
     saveValues: eraseMutation.mutateAsync,
     onSaved() {
       onClose();
-      onErased();
-      showMessage('All data erased');
+      resetScreens('All data erased');
     },
   });
   return (

@@ -12,6 +12,7 @@ import { InvalidBackupError } from '../../features/backup/parseBackup';
 import { hideToast, showMessage } from '../../lib/toast';
 import { colors } from '../../theme/tokens';
 import { BackupComparison } from './BackupComparison';
+import { useScreenReset } from './useScreenReset';
 
 function describePickError(error) {
   const cause =
@@ -29,19 +30,19 @@ function Progress({ title, fraction }) {
   );
 }
 
-export function RestoreScreen({ navigation }) {
+export function RestoreScreen() {
   const [progress, setProgress] = useState(0);
   const [backup, setBackup] = useState(null);
   const pickMutation = usePickBackup(setProgress);
   const restoreMutation = useRestoreBackup();
+  const resetScreens = useScreenReset();
 
   usePreventRemove(restoreMutation.isPending, () => showMessage('Restoring, one moment'));
   useEffect(() => {
     if (restoreMutation.isSuccess) {
-      navigation.popTo('Tabs', { screen: 'Today' });
-      showMessage('Backup restored');
+      resetScreens('Backup restored');
     }
-  }, [restoreMutation.isSuccess, navigation]);
+  }, [restoreMutation.isSuccess, resetScreens]);
 
   function pickBackup() {
     setProgress(0);

@@ -30,6 +30,7 @@ function TrainingSettings() {
         <SegmentedControl
           label="Week starts"
           options={WEEK_START_OPTIONS}
+          isInline
           {...useSetting('weekStart')}
         />
       </SettingRow>

@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { SegmentedControl } from '../../components/forms/SegmentedControl';
+import { Hint } from '../../components/Hint';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/layout/Row';
 import { ProgressBar } from '../../components/ProgressBar';
-import { ReadError } from '../../components/QueryContent';
 import { CATEGORIES } from '../../features/categories/categories';
 import { formatPeriod } from '../../features/stats/periods';
 import { useAllTimeCategoryTotals } from '../../features/stats/statsHooks';
@@ -71,7 +72,17 @@ export function CategoryTable({ stats }) {
         </AppText>
       </Row>
       {isAllTime && allTimeQuery.isError ? (
-        <ReadError onRetry={allTimeQuery.refetch} />
+        <>
+          <Hint icon="alert-circle-outline" iconColor={colors.warning}>
+            {"Couldn't load this"}
+          </Hint>
+          <Button
+            label="Try again"
+            variant="outline"
+            isSmall
+            onPress={() => allTimeQuery.refetch()}
+          />
+        </>
       ) : (
         totals.map((total) => (
           <CategoryRow key={total.category} total={total} maxMinutes={maxMinutes} />

@@ -28,7 +28,7 @@ function StripDay({ agenda, isSelected, onPress }) {
         {formatDate(agenda.date, 'EEEEE')}
       </AppText>
       <DayCircle text={getMonthDay(agenda.date)} isSelected={isSelected} />
-      <View style={[styles.marker, styles[marker]]} />
+      <View collapsable={false} style={[styles.marker, styles[marker]]} />
     </DayButton>
   );
 }

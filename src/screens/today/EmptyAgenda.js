@@ -8,7 +8,7 @@ export function EmptyAgenda({ isToday, trainingStreak, onQuickLog }) {
   const navigation = useNavigation();
   const message =
     isToday && trainingStreak > 0
-      ? `Rest up, or log something to keep your ${formatNumber(trainingStreak)}-day streak going.`
+      ? `Nothing is planned. Log any training to keep your ${formatNumber(trainingStreak)}-day streak going.`
       : 'Plan something that repeats, or log training you already did.';
   return (
     <EmptyState

@@ -25,7 +25,7 @@ export function JournalStatus({ isWritten, streak, goalForToday }) {
             {streak > 0 ? (
               <StreakBadge name="Writing streak" count={streak} text={formatCount(streak, 'day')} />
             ) : (
-              <AppText variant="secondary">No streak yet</AppText>
+              <AppText variant="secondary">Start a streak</AppText>
             )}
           </View>
           <Button

@@ -27,12 +27,13 @@ function describeOccurrence({ schedule, status, completion }, is24Hour) {
 }
 
 export function OccurrenceRow({ occurrence, onOpenDetail, onOpenSheet, onLogPlannedMinutes }) {
-  const { schedule, status, streak } = occurrence;
+  const { status, streak } = occurrence;
+  const { title, category } = occurrence.completion ?? occurrence.schedule;
   const is24Hour = useIs24Hour();
   return (
     <Card style={styles.card}>
       <Touchable style={styles.summary} onPress={onOpenDetail}>
-        <ItemSummary tile={<CategoryTile category={schedule.category} />} title={schedule.title}>
+        <ItemSummary tile={<CategoryTile category={category} />} title={title}>
           <Row gap={spacing.sm} isWrapping>
             <AppText variant="secondary">{describeOccurrence(occurrence, is24Hour)}</AppText>
             {streak > 0 && <StreakBadge count={streak} />}
@@ -40,7 +41,7 @@ export function OccurrenceRow({ occurrence, onOpenDetail, onOpenSheet, onLogPlan
         </ItemSummary>
       </Touchable>
       <CheckButton
-        title={schedule.title}
+        title={title}
         status={status}
         onPress={onOpenSheet}
         onLogPlannedMinutes={onLogPlannedMinutes}

@@ -1,3 +1,4 @@
+import { useCallback, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -9,6 +10,7 @@ import { OccurrenceSheet } from '../../components/occurrences/OccurrenceSheet';
 import { QueryContent } from '../../components/QueryContent';
 import { ReminderBanner } from '../../components/ReminderBanner';
 import { useToday } from '../../features/today/todayHooks';
+import { useBackground } from '../../hooks/useAppState';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatDate, formatLongDate, getRelativeDayName } from '../../lib/formatDate';
 import { spacing } from '../../theme/tokens';
@@ -27,9 +29,20 @@ function findSelectedAgenda({ agendas, today }, selection) {
   return agendas.find(({ date }) => date === selectedDate) ?? agendas.at(-1);
 }
 
+/** Returns the strip to today when the tab is pressed or the app is left. */
+function useSelectionReset(navigation) {
+  const clearSelection = useCallback(
+    () => navigation.setParams({ selectedOn: null }),
+    [navigation],
+  );
+  useEffect(() => navigation.addListener('tabPress', clearSelection), [navigation, clearSelection]);
+  useBackground(clearSelection);
+}
+
 export function TodayScreen({ navigation, route }) {
   const today = useCurrentDate();
   const query = useToday();
+  useSelectionReset(navigation);
   // A route parameter, so that navigating here from a reminder closes the sheet.
   const openOccurrence = route.params?.openOccurrence;
   const setOpenOccurrence = (occurrence) => navigation.setParams({ openOccurrence: occurrence });

@@ -120,3 +120,24 @@ describe('the queue', () => {
     expect(await database.read(getSettings)).toMatchObject({ soundOn: true, weekStart: 0 });
   });
 });
+
+describe('the database file', () => {
+  let database;
+  let execSpy;
+
+  beforeEach(async () => {
+    const connection = await createSqlConnection();
+    execSpy = jest.spyOn(connection, 'execAsync');
+    database = await connectDatabase(async () => connection);
+  });
+
+  test('uses a write-ahead log', () => {
+    expect(execSpy).toHaveBeenCalledWith(expect.stringContaining('PRAGMA journal_mode = WAL'));
+  });
+
+  test('has its log truncated after it is compacted', async () => {
+    await database.compact();
+
+    expect(execSpy).toHaveBeenLastCalledWith('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);');
+  });
+});

@@ -331,3 +331,10 @@ describe('other months', () => {
     expect(screen.getByText('April is 100% complete')).toBeOnTheScreen();
   });
 });
+
+test('a tap on the track moves the slider, which iOS does only with tapToSeek', async () => {
+  await renderApp({ goals: [buildGoal({ title: 'Juggles' })] });
+  await openTab('Goals');
+
+  expect(getNativeSlider('Juggles')).toHaveProp('tapToSeek', true);
+});

@@ -151,7 +151,7 @@ describe('a draft', () => {
     await app.restartApp();
 
     expect(screen.getByRole('button', { name: 'Write today' })).toBeOnTheScreen();
-    expect(screen.getByText('No streak yet')).toBeOnTheScreen();
+    expect(screen.getByText('Start a streak')).toBeOnTheScreen();
   });
 
   test('stays open on "Keep editing"', async () => {
@@ -281,4 +281,24 @@ test('the editor recovers from a failed read through "Try again"', async () => {
   await pressButton('Try again');
 
   expect(screen.getByLabelText(HIGHLIGHTS)).toHaveDisplayValue('Clean first touch');
+});
+
+test('keeps typed text as a draft when the player chooses that on closing', async () => {
+  await openEditor();
+  await fillField(HIGHLIGHTS, 'Scored twice');
+
+  await pressButton('Close');
+  await pressButton('Keep as a draft');
+  await pressButton(/Finish your draft/);
+
+  expect(screen.getByLabelText(HIGHLIGHTS)).toHaveDisplayValue('Scored twice');
+});
+
+test('says where typed text went when it moves to a blank date', async () => {
+  await openEditor();
+  await fillField(HIGHLIGHTS, 'Scored twice');
+
+  await pickValue('Entry date', '2027-02-26');
+
+  expect(screen.getByText('Your text moved to Fri, Feb 26')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCompletions, buildSchedule } from '../../support/builders';
 import { doublePressButton, pressButton } from '../../support/playerActions';
-import { renderApp, resumeApp } from '../../support/renderApp';
+import { advanceTime, renderApp, resumeApp, waitUntilSettled } from '../../support/renderApp';
 
 const juggling = buildSchedule({ title: 'Juggling' });
 let app;
@@ -92,4 +92,14 @@ test('shows a completion on Today after going back', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('button', { name: 'Juggling, done' })).toBeOnTheScreen();
+});
+
+test('stays paused when a double tap lands on the Resume button that replaces Pause', async () => {
+  fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
+  await advanceTime(150);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
+  await waitUntilSettled();
+
+  expect(screen.getByRole('button', { name: 'Resume' })).toBeOnTheScreen();
 });

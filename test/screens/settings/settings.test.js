@@ -253,3 +253,25 @@ describe('erasing all data', () => {
     expect(files.deleteCachedFiles).not.toHaveBeenCalled();
   });
 });
+
+test('erasing dismisses the reminders that were already delivered', async () => {
+  const app = await renderApp();
+  await pressButton('Settings');
+
+  await submitErase('ERASE');
+
+  expect(app.notifier.getState().dismissCount).toBe(1);
+});
+
+test('erasing returns the other tabs to the current period', async () => {
+  await renderApp();
+  await openTab('Goals');
+  await pressButton('Previous month');
+  await openTab('Today');
+  await pressButton('Settings');
+
+  await submitErase('ERASE');
+  await openTab('Goals');
+
+  expect(screen.getByRole('heading', { name: 'March 2027' })).toBeOnTheScreen();
+});

@@ -5,10 +5,11 @@ import {
   doublePressButton,
   fillField,
   longPressButton,
+  openTab,
   pressButton,
   selectOption,
 } from '../../support/playerActions';
-import { pressBackButton, renderApp } from '../../support/renderApp';
+import { leaveApp, pressBackButton, renderApp, resumeApp } from '../../support/renderApp';
 
 const SAVE_ERROR = "Couldn't save, try again";
 const juggling = buildSchedule({ title: 'Juggling', plannedMinutes: 20 });
@@ -28,6 +29,34 @@ describe('the day strip', () => {
 
     expect(screen.getByRole('radio', { name: 'Monday, March 1: trained' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /March 2: nothing logged/ })).toBeOnTheScreen();
+  });
+
+  test('returns to today when the tab is pressed', async () => {
+    await renderToday();
+    await selectOption(/^Tuesday, March 2/);
+
+    await openTab('Today');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('returns to today after the player has left the app', async () => {
+    await renderToday();
+    await selectOption(/^Tuesday, March 2/);
+
+    await leaveApp();
+    await resumeApp('2027-03-03T19:00');
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  test('names the selected day when a long press logs it', async () => {
+    await renderToday();
+    await selectOption(/^Tuesday, March 2/);
+
+    await longPressButton('Complete Juggling');
+
+    expect(screen.getByText('Juggling: 20 min logged for yesterday')).toBeOnTheScreen();
   });
 
   test('logs a session on the selected day', async () => {
@@ -267,4 +296,23 @@ describe('a long press on the check', () => {
     expect(screen.getByText(SAVE_ERROR)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
   });
+});
+
+test('brings back an undone completion with its note', async () => {
+  const [completion] = buildCompletions(juggling, ['2027-03-03']);
+  const app = await renderToday({ completions: [{ ...completion, note: 'Left foot only' }] });
+  await pressButton('Juggling, done');
+  await pressButton('Undo completion');
+
+  await pressButton('Undo');
+
+  expect(await app.listRows('completions')).toMatchObject([
+    { minutes: 20, note: 'Left foot only' },
+  ]);
+});
+
+test('shows a done session under the title it was logged with', async () => {
+  await renderToday({ doneDates: ['2027-03-03'], schedules: [{ ...juggling, title: 'Sprints' }] });
+
+  expect(screen.getByRole('button', { name: 'Juggling, done' })).toBeOnTheScreen();
 });
