@@ -98,7 +98,7 @@ export const SESSION_STATES = [
   {
     name: 'session-detail-remove-dialog',
     steps: [...OPEN_DETAIL, pressButton(/: done$/), pressButton('Undo completion')],
-    expectedText: 'Remove this session?',
+    expectedText: 'Remove this logged session?',
   },
   { name: 'session-editor-new', steps: [...OPEN_NEW_SESSION], expectedText: 'New session' },
   {
@@ -180,7 +180,7 @@ export const SESSION_STATES = [
   {
     name: 'break-distant-return',
     steps: [...OPEN_BREAK, pickValue('Back on', '2027-06-01')],
-    expectedText: /^That's too far ahead/,
+    expectedText: /^Your next session is too far ahead/,
   },
   {
     name: 'break-crowded',
