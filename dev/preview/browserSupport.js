@@ -1,9 +1,13 @@
 import { TextInput } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { colors } from '../../src/theme/tokens';
 
 // BottomSheetTextInput calls this method, which react-native-web has under an older name.
 TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// Takes the inactive tabs out of the layout, as a phone does by default.
+enableScreens();
 
 // Makes the browser's defaults behave as a phone does.
 const style = document.createElement('style');

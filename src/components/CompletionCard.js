@@ -10,8 +10,11 @@ import { Icon } from './Icon';
 import { CategoryTile } from './IconTile';
 import { ItemSummary } from './ItemSummary';
 
-/** A logged session with its note. It opens the completion editor. */
-export const CompletionCard = memo(function CompletionCard({ completion }) {
+/**
+ * A logged session with its note, which opens the completion editor. It takes the completion's
+ * fields as props, so that it does not re-render when a new completion shifts it in a list.
+ */
+export const CompletionCard = memo(function CompletionCard(completion) {
   const navigation = useNavigation();
   const { title, category, minutes, note } = completion;
   return (

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, TOUCH_TARGET_SIZE } from '../theme/tokens';
 import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
-import { useIsNarrow } from './layout/useIsNarrow';
+import { useIsNarrow } from './layout/screenSize';
 import { Touchable } from './Touchable';
 
 /**

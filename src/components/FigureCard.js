@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../theme/tokens';
 import { Card } from './Card';
 import { Figure } from './Figure';
-import { useIsNarrow } from './layout/useIsNarrow';
+import { useIsNarrow } from './layout/screenSize';
 
 const DIVIDER_WIDTH = 1;
 

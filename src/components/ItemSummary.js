@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Row } from './layout/Row';
+import { useIsLargeText } from './layout/screenSize';
 
-/** A tile beside a title, a line of `details` and any further `children`. */
+/**
+ * A tile beside a title, a line of `details` and any further `children`. With large text, the text
+ * gets a line of its own under the tile and `trailing`.
+ */
 export function ItemSummary({
   tile,
   title,
@@ -12,19 +17,36 @@ export function ItemSummary({
   trailing,
   children,
 }) {
+  const isLargeText = useIsLargeText();
+  const text = (
+    <View style={[styles.text, !isLargeText && styles.inlineText]}>
+      <AppText variant={titleVariant}>{title}</AppText>
+      {details ? <AppText variant="secondary">{details}</AppText> : null}
+      {children}
+    </View>
+  );
+  if (isLargeText) {
+    return (
+      <View style={styles.stack}>
+        <Row isSpread>
+          {tile}
+          {trailing}
+        </Row>
+        {text}
+      </View>
+    );
+  }
   return (
     <Row>
       {tile}
-      <View style={styles.text}>
-        <AppText variant={titleVariant}>{title}</AppText>
-        {details ? <AppText variant="secondary">{details}</AppText> : null}
-        {children}
-      </View>
+      {text}
       {trailing}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  text: { flex: 1, gap: 1 },
+  text: { gap: 1 },
+  inlineText: { flex: 1 },
+  stack: { gap: spacing.sm },
 });

@@ -1,20 +1,49 @@
-import { useIsFocused } from '@react-navigation/native';
-import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useNavigation } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { toLocalDate } from '../lib/calendarDate';
 import { getNextCursor } from '../lib/database/pagination';
 import { useServices } from './useServices';
 
-// A query subscribes only while its screen is focused, so a save refetches only what is on screen.
+/**
+ * A query is enabled only while its screen is focused, so a save refetches only what is on screen.
+ * Focus is read on demand and not kept in state, which would re-render two screens per navigation.
+ */
+function useScreenQueryOptions(name, parameters, isEnabled = true) {
+  const navigation = useNavigation();
+  const queryClient = useQueryClient();
 
-/** Runs `loadData(connection, parameters)`. `options` override those passed to useQuery. */
-export function useDatabaseQuery(name, loadData, parameters, options) {
+  useEffect(() => {
+    const filters = { queryKey: [name], type: 'active', predicate: isOutdated };
+    return navigation.addListener('focus', () =>
+      queryClient.refetchQueries(filters, { cancelRefetch: false }),
+    );
+  }, [navigation, queryClient, name]);
+
+  return {
+    queryKey: [name, parameters],
+    enabled: () => isEnabled && navigation.isFocused(),
+    placeholderData: keepPreviousData,
+  };
+}
+
+function isOutdated({ state }) {
+  return state.isInvalidated || state.status !== 'success';
+}
+
+/** Runs `loadData(connection, parameters)`. Other `options` are passed to useQuery. */
+export function useDatabaseQuery(name, loadData, parameters, { enabled, ...options } = {}) {
   const { database } = useServices();
   return useQuery({
-    queryKey: [name, parameters],
+    ...useScreenQueryOptions(name, parameters, enabled),
     queryFn: () => database.read((connection) => loadData(connection, parameters)),
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
     ...options,
   });
 }
@@ -27,14 +56,12 @@ function joinPages({ pages }) {
 export function usePagedDatabaseQuery(name, listPage, parameters) {
   const { database } = useServices();
   return useInfiniteQuery({
-    queryKey: [name, parameters],
+    ...useScreenQueryOptions(name, parameters),
     queryFn: ({ pageParam: cursor }) =>
       database.read((connection) => listPage(connection, { ...parameters, cursor })),
     initialPageParam: null,
     getNextPageParam: getNextCursor,
     select: joinPages,
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
   });
 }
 

@@ -21,7 +21,6 @@ const FORBIDDEN_SOURCES = [
   ['export default __DEV__;', 'no-restricted-globals'],
   ["export { Alert } from 'react-native';", 'no-restricted-imports'],
   ["import 'date-fns';", 'no-restricted-imports'],
-  ["import 'expo-background-task';", 'no-restricted-imports'],
   ["import '@expo/vector-icons';", 'no-restricted-imports'],
   ["import '@expo-google-fonts/dm-sans';", 'no-restricted-imports'],
   ["import 'expo';", 'no-restricted-imports'],
@@ -51,6 +50,7 @@ beforeAll(() => {
   listViolatedRules = lintFiles({
     ...Object.fromEntries(COMPONENT_SOURCES.map((source) => [getComponentPath(source), source])),
     'src/services/haptics.js': "import 'expo-haptics';",
+    'src/services/backgroundTask.js': "import 'expo-background-task';",
   });
 });
 
@@ -64,4 +64,8 @@ test.each(ALLOWED_SOURCES)('allows %s in a component', (source) => {
 
 test('allows a device module in a service', () => {
   expect(listViolatedRules('src/services/haptics.js')).toEqual([]);
+});
+
+test('forbids background tasks, which need a network, even in a service', () => {
+  expect(listViolatedRules('src/services/backgroundTask.js')).toContain('no-restricted-imports');
 });

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { CATEGORIES, CATEGORY_IDS } from '../../features/categories/categories';
@@ -11,7 +12,7 @@ export const CATEGORY_OPTIONS = CATEGORY_IDS.map((category) => ({
   iconColor: categoryColors[category],
 }));
 
-export function CategoryField({ control }) {
+export const CategoryField = memo(function CategoryField({ control }) {
   const { field } = useController({ control, name: 'category' });
   return (
     <Field label="Category">
@@ -23,4 +24,4 @@ export function CategoryField({ control }) {
       />
     </Field>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,7 @@ import { Field } from './Field';
 import { PickerButton } from './PickerButton';
 
 /** While the value is null, the field shows `placeholder` and the picker opens on `minimumDate`. */
-export function DateField({
+export const DateField = memo(function DateField({
   control,
   name,
   label,
@@ -46,7 +47,7 @@ export function DateField({
       </PickerButton>
     </Field>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

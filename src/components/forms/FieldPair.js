@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../theme/tokens';
 
-const MIN_FIELD_WIDTH = 130;
+const MIN_FIELD_WIDTH = 140;
 
 /** Two fields side by side, or stacked when the phone's text size leaves them too little room. */
 export function FieldPair({ children }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { countCharacters } from '../../lib/fieldSchemas';
@@ -24,7 +25,15 @@ function CharacterCounter({ text, limit }) {
  * `characterLimit` shows a counter near the limit. The input has no `maxLength`, which would cut
  * pasted text without a word; the form's schema refuses the excess instead.
  */
-export function TextField({ control, name, label, icon, characterLimit, style, ...props }) {
+export const TextField = memo(function TextField({
+  control,
+  name,
+  label,
+  icon,
+  characterLimit,
+  style,
+  ...props
+}) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -43,4 +52,4 @@ export function TextField({ control, name, label, icon, characterLimit, style, .
       {characterLimit && <CharacterCounter text={value} limit={characterLimit} />}
     </Field>
   );
-}
+});

@@ -9,35 +9,41 @@ import {
   listWrittenDays,
 } from './journalRepository';
 
+function isWritten(entry) {
+  return entry !== null && hasJournalText(entry);
+}
+
 export async function loadJournalSummary(connection, { today }) {
-  const writtenDays = await listWrittenDays(connection, toDay(MIN_DATE), toDay(today));
-  return {
-    entryCount: await countJournalEntries(connection),
-    streaks: calculateDailyStreaks(writtenDays, toDay(today)),
-    draftDates: await listJournalDraftDates(connection),
-  };
+  const [entryCount, writtenDays, draftDates] = await Promise.all([
+    countJournalEntries(connection),
+    listWrittenDays(connection, toDay(MIN_DATE), toDay(today)),
+    listJournalDraftDates(connection),
+  ]);
+  return { entryCount, streaks: calculateDailyStreaks(writtenDays, toDay(today)), draftDates };
 }
 
 export async function loadJournalStatus(connection, { today }) {
-  const todayEntry = await findJournalEntry(connection, today);
-  const yesterdayEntry = await findJournalEntry(connection, addDays(today, -1));
-  return {
-    isWritten: todayEntry !== null && hasJournalText(todayEntry),
-    goalForToday: yesterdayEntry?.tomorrowGoals ?? '',
-    streak: await loadCurrentDailyStreak(
+  const [todayEntry, yesterdayEntry, streak] = await Promise.all([
+    findJournalEntry(connection, today),
+    findJournalEntry(connection, addDays(today, -1)),
+    loadCurrentDailyStreak(
       (firstDay, lastDay) => listWrittenDays(connection, firstDay, lastDay),
       toDay(today),
     ),
+  ]);
+  return {
+    isWritten: isWritten(todayEntry),
+    goalForToday: yesterdayEntry?.tomorrowGoals ?? '',
+    streak,
   };
 }
 
 /** Returns what the editor needs for `date`. `entry` and `draft` may be null. */
 export async function loadJournalDay(connection, { date }) {
-  const previousEntry = await findJournalEntry(connection, addDays(date, -1));
-  return {
-    date,
-    entry: await findJournalEntry(connection, date),
-    draft: await findJournalDraft(connection, date),
-    isPreviousDayWritten: previousEntry !== null && hasJournalText(previousEntry),
-  };
+  const [entry, draft, previousEntry] = await Promise.all([
+    findJournalEntry(connection, date),
+    findJournalDraft(connection, date),
+    findJournalEntry(connection, addDays(date, -1)),
+  ]);
+  return { date, entry, draft, isPreviousDayWritten: isWritten(previousEntry) };
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDatabaseMutation, useDatabaseQuery } from '../../hooks/useDatabase';
@@ -7,14 +8,27 @@ import { toLocalDate } from '../../lib/calendarDate';
 import { formatInlineDate } from '../../lib/formatDate';
 import { formatMinutes } from '../../lib/formatText';
 import { showError, showMessage, showUndoMessage } from '../../lib/toast';
+import { CATEGORY_IDS } from '../categories/categories';
 import { useCompletionFeedback, useDeleteCompletion } from '../completions/completionHooks';
 import { findCompletion, updateCompletion } from '../completions/completionRepository';
 import { useSettings } from '../settings/settingsHooks';
 import { completeOccurrence } from './completeOccurrence';
 import { loadOccurrence, loadScheduleDetail, loadScheduleSummaries } from './occurrenceQueries';
 
+function sortByCategory(summaries) {
+  return CATEGORY_IDS.flatMap((category) =>
+    summaries.filter(({ schedule }) => schedule.category === category),
+  );
+}
+
 export function useScheduleSummaries() {
-  return useDatabaseQuery('scheduleSummaries', loadScheduleSummaries, { today: useCurrentDate() });
+  const today = useCurrentDate();
+  return useDatabaseQuery(
+    'scheduleSummaries',
+    loadScheduleSummaries,
+    { today },
+    { select: sortByCategory },
+  );
 }
 
 export function useScheduleDetail(scheduleId) {
@@ -27,7 +41,7 @@ export function useScheduleDetail(scheduleId) {
 export function useOccurrenceReader() {
   const { database, clock } = useServices();
   // A mutation, so that a time zone reload waits for the tap that the read answers.
-  const readMutation = useMutation({
+  const { mutate } = useMutation({
     mutationFn({ scheduleId, date }) {
       const today = toLocalDate(clock.getNow());
       return database.read((connection) => loadOccurrence(connection, { scheduleId, date, today }));
@@ -36,9 +50,10 @@ export function useOccurrenceReader() {
     onError: () => showError("Couldn't open that session, try again"),
   });
 
-  return function readOccurrence({ scheduleId, date }, onLoaded) {
-    readMutation.mutate({ scheduleId, date, onLoaded });
-  };
+  return useCallback(
+    ({ scheduleId, date }, onLoaded) => mutate({ scheduleId, date, onLoaded }),
+    [mutate],
+  );
 }
 
 /**
@@ -63,7 +78,7 @@ export function useLogPlannedMinutes() {
   const { clock } = useServices();
   const playCompletionFeedback = useCompletionFeedback();
   const deleteMutation = useDeleteCompletion();
-  const completeMutation = useDatabaseMutation(completeOccurrence, {
+  const { mutate } = useDatabaseMutation(completeOccurrence, {
     onSuccess(completionId, { schedule, date, minutes }) {
       if (completionId === null) {
         showMessage(`${schedule.title} is already done`);
@@ -78,7 +93,9 @@ export function useLogPlannedMinutes() {
     },
   });
 
-  return function logPlannedMinutes({ schedule, date }) {
-    completeMutation.mutate({ schedule, date, minutes: schedule.plannedMinutes, note: null });
-  };
+  return useCallback(
+    ({ schedule, date }) =>
+      mutate({ schedule, date, minutes: schedule.plannedMinutes, note: null }),
+    [mutate],
+  );
 }

@@ -16,11 +16,12 @@ const INITIAL_STATUS = {
 
 async function loadReminderSources(connection, today) {
   const lastDate = getReminderWindowLastDate(today);
-  return {
-    timelines: await loadTimelines(connection, { firstDate: today, lastDate, today }),
-    writtenDays: await listWrittenDays(connection, toDay(today), toDay(lastDate)),
-    settings: await getSettings(connection),
-  };
+  const [timelines, writtenDays, settings] = await Promise.all([
+    loadTimelines(connection, { firstDate: today, lastDate, today }),
+    listWrittenDays(connection, toDay(today), toDay(lastDate)),
+    getSettings(connection),
+  ]);
+  return { timelines, writtenDays, settings };
 }
 
 /** Returns the OS ids by schedule id or "journal". */

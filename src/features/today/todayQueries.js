@@ -34,8 +34,19 @@ function buildAgenda(date, timelines, completions) {
 /** Returns everything that the Today tab shows, with one agenda for each day of its strip. */
 export async function loadToday(connection, { today }) {
   const firstDate = addDays(today, 1 - STRIP_DAY_COUNT);
-  const completions = await listCompletions(connection, { firstDate, lastDate: today });
-  const timelines = (await loadCurrentStreakTimelines(connection, today)).map((timeline) => ({
+  // Started together, so that their round trips to the native module overlap.
+  const [completions, streakTimelines, trainingStreak, journal, firstHistoryDate] =
+    await Promise.all([
+      listCompletions(connection, { firstDate, lastDate: today }),
+      loadCurrentStreakTimelines(connection, today),
+      loadCurrentDailyStreak(
+        (firstDay, lastDay) => listTrainingDays(connection, firstDay, lastDay),
+        toDay(today),
+      ),
+      loadJournalStatus(connection, { today }),
+      findFirstHistoryDate(connection),
+    ]);
+  const timelines = streakTimelines.map((timeline) => ({
     ...timeline,
     streak: calculateStreaks(timeline.statuses).current,
   }));
@@ -49,11 +60,8 @@ export async function loadToday(connection, { today }) {
         completions.filter(({ occurrenceDate }) => occurrenceDate === date),
       ),
     ),
-    trainingStreak: await loadCurrentDailyStreak(
-      (firstDay, lastDay) => listTrainingDays(connection, firstDay, lastDay),
-      toDay(today),
-    ),
-    journal: await loadJournalStatus(connection, { today }),
-    firstHistoryDate: await findFirstHistoryDate(connection),
+    trainingStreak,
+    journal,
+    firstHistoryDate,
   };
 }

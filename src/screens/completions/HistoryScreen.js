@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { CATEGORY_OPTIONS } from '../../components/forms/CategoryField';
 import { ChipGroup } from '../../components/forms/Chip';
 import { ChipScroller } from '../../components/forms/ChipScroller';
-import { PagedList } from '../../components/layout/PagedList';
+import { GroupedList } from '../../components/layout/GroupedList';
 import { Screen } from '../../components/layout/Screen';
 import { StackHeader } from '../../components/layout/StackHeader';
 import { CATEGORIES } from '../../features/categories/categories';
@@ -24,10 +24,11 @@ export function HistoryScreen({ navigation }) {
   return (
     <Screen>
       <StackHeader title="History" />
-      <PagedList
+      <GroupedList
         query={query}
+        getKey={({ id }) => id}
         getGroupTitle={({ occurrenceDate }) => formatRelativeDate(occurrenceDate, today)}
-        renderRecord={(completion) => <CompletionCard completion={completion} />}
+        renderRecord={(completion) => <CompletionCard {...completion} />}
         header={
           <ChipScroller>
             <ChipGroup

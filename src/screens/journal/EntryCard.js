@@ -28,7 +28,8 @@ function EnergyBolts({ energy }) {
   );
 }
 
-export const EntryCard = memo(function EntryCard({ entry, searchText }) {
+/** Takes the entry's fields as props, so that it does not re-render when a new entry shifts it. */
+export const EntryCard = memo(function EntryCard({ searchText, ...entry }) {
   const navigation = useNavigation();
   const today = useCurrentDate();
   const mood = MOODS[entry.mood - 1];

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { FigureCard } from '../../components/FigureCard';
 import { IconButton } from '../../components/IconButton';
-import { PagedList } from '../../components/layout/PagedList';
+import { GroupedList } from '../../components/layout/GroupedList';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -86,10 +86,11 @@ export function JournalScreen({ navigation }) {
         </ScrollContent>
       )}
       {summaryQuery.isSuccess && (
-        <PagedList
+        <GroupedList
           query={entriesQuery}
+          getKey={({ id }) => id}
           getGroupTitle={({ date }) => formatMonth(getMonth(date))}
-          renderRecord={(entry) => <EntryCard entry={entry} searchText={searchText} />}
+          renderRecord={(entry) => <EntryCard {...entry} searchText={searchText} />}
           header={<JournalHeader summary={summary} onSearch={setSearchText} />}
           emptyState={summary.entryCount === 0 ? firstEntryPrompt : <NoMatches />}
         />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -71,7 +72,7 @@ function renderEnergy(rating, selectedRating) {
   );
 }
 
-export function RatingsCard({ control }) {
+export const RatingsCard = memo(function RatingsCard({ control }) {
   return (
     <Card>
       <RatingField
@@ -90,7 +91,7 @@ export function RatingsCard({ control }) {
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   options: { flexDirection: 'row', gap: spacing.xs },

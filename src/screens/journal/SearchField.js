@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { TextBox } from '../../components/forms/TextBox';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { useIsLargeText } from '../../components/layout/screenSize';
 import { normalizeText } from '../../lib/fieldSchemas';
 import { colors, spacing, TOUCH_TARGET_SIZE } from '../../theme/tokens';
 
@@ -13,6 +14,7 @@ const MAX_SEARCH_LENGTH = 100;
 
 /** Keeps its own text, so that a keystroke re-renders only this field. `onSearch` must be stable. */
 export function SearchField({ onSearch }) {
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
 
   useEffect(() => {
@@ -24,7 +26,7 @@ export function SearchField({ onSearch }) {
     <View style={styles.field}>
       <TextBox
         label="Search your entries"
-        placeholder="Search your entries"
+        placeholder={isLargeText ? 'Search' : 'Search your entries'}
         value={text}
         maxLength={MAX_SEARCH_LENGTH}
         autoCorrect={false}

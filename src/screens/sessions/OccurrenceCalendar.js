@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -14,7 +15,7 @@ const OPENABLE_STATUSES = ['done', 'missed', 'skipped', 'due'];
 const LEGEND_LABELS = { done: 'Done', missed: 'Missed', skipped: 'Skipped', paused: 'Paused' };
 const TEXT_COLORS = { done: colors.onAccent, missed: colors.error, due: colors.text };
 
-function DayCell({ date, status, isToday, onPress }) {
+const DayCell = memo(function DayCell({ date, status, isToday, onOpenDate }) {
   const content = (
     <View collapsable={false} style={[styles.square, styles[status]]}>
       <AppText
@@ -42,12 +43,12 @@ function DayCell({ date, status, isToday, onPress }) {
       aria-label={`${formatLongDate(date)}: ${status}`}
       disabled={!OPENABLE_STATUSES.includes(status)}
       style={styles.cell}
-      onPress={onPress}
+      onPress={() => onOpenDate(date)}
     >
       {content}
     </Touchable>
   );
-}
+});
 
 function Legend() {
   return (
@@ -99,7 +100,7 @@ export function OccurrenceCalendar({ calendar: { weeks, doneCount, plannedCount 
                 key={cell.date}
                 {...cell}
                 isToday={cell.date === today}
-                onPress={() => onOpenDate(cell.date)}
+                onOpenDate={onOpenDate}
               />
             ))}
           </Row>

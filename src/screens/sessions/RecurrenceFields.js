@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { DayButton, DayCircle, DayGrid } from '../../components/DayGrid';
@@ -70,7 +71,7 @@ function MonthDayPicker({ control }) {
   );
 }
 
-export function RecurrenceFields({ control }) {
+export const RecurrenceFields = memo(function RecurrenceFields({ control }) {
   // `weekdays` is validated again, or its error would outlast the hidden picker.
   const { field } = useController({ control, name: 'recurrence', rules: { deps: 'weekdays' } });
   return (
@@ -85,4 +86,4 @@ export function RecurrenceFields({ control }) {
       {field.value === 'monthly' && <MonthDayPicker control={control} />}
     </Field>
   );
-}
+});

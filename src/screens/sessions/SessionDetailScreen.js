@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { FigureCard } from '../../components/FigureCard';
@@ -53,6 +53,10 @@ export function SessionDetailScreen({ navigation, route }) {
   const query = useScheduleDetail(scheduleId);
   const readOccurrence = useOccurrenceReader();
   const [openOccurrence, setOpenOccurrence] = useState(null);
+  const openDate = useCallback(
+    (date) => readOccurrence({ scheduleId, date }, setOpenOccurrence),
+    [readOccurrence, scheduleId],
+  );
 
   function openEditor() {
     const { schedule, totals } = query.data;
@@ -76,14 +80,7 @@ export function SessionDetailScreen({ navigation, route }) {
       />
       <ScrollContent>
         <QueryContent query={query}>
-          {(detail) =>
-            detail && (
-              <SessionDetail
-                detail={detail}
-                onOpenDate={(date) => readOccurrence({ scheduleId, date }, setOpenOccurrence)}
-              />
-            )
-          }
+          {(detail) => detail && <SessionDetail detail={detail} onOpenDate={openDate} />}
         </QueryContent>
       </ScrollContent>
       {openOccurrence && (

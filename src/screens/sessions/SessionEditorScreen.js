@@ -52,7 +52,7 @@ export function SessionEditorScreen({ navigation, route }) {
         schedule.id && (
           <DeleteButton
             label="Delete session"
-            title={`Delete ${schedule.title}?`}
+            title="Delete this session?"
             message="Its reminders stop and its streak goes. What you already logged stays in your history and stats."
             onDelete={deleteSchedule}
           />

@@ -1,13 +1,9 @@
-import { Fragment } from 'react';
-
 import { IconButton } from '../../components/IconButton';
+import { GroupedList } from '../../components/layout/GroupedList';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
-import { QueryContent } from '../../components/QueryContent';
 import { ReminderBanner } from '../../components/ReminderBanner';
-import { SectionLabel } from '../../components/SectionLabel';
-import { CATEGORIES, CATEGORY_IDS } from '../../features/categories/categories';
+import { CATEGORIES } from '../../features/categories/categories';
 import { useScheduleSummaries } from '../../features/occurrences/occurrenceHooks';
 import { joinDetails } from '../../lib/formatText';
 import { categoryColors } from '../../theme/tokens';
@@ -27,22 +23,6 @@ function describeCounts(summaries) {
   );
 }
 
-function SessionGroups({ summaries }) {
-  return CATEGORY_IDS.map((category) => {
-    const group = summaries.filter(({ schedule }) => schedule.category === category);
-    return (
-      group.length > 0 && (
-        <Fragment key={category}>
-          <SectionLabel color={categoryColors[category]}>{CATEGORIES[category].label}</SectionLabel>
-          {group.map((summary) => (
-            <SessionCard key={summary.schedule.id} summary={summary} />
-          ))}
-        </Fragment>
-      )
-    );
-  });
-}
-
 export function SessionsScreen({ navigation }) {
   const query = useScheduleSummaries();
   return (
@@ -55,21 +35,22 @@ export function SessionsScreen({ navigation }) {
           onPress={() => navigation.navigate('SessionEditor')}
         />
       </TabHeader>
-      <ScrollContent>
-        <QueryContent query={query}>
-          {(summaries) =>
-            summaries.length === 0 ? (
-              <EmptySessions />
-            ) : (
-              <>
-                <ReminderBanner />
-                <BreakButtons schedules={summaries.map(({ schedule }) => schedule)} />
-                <SessionGroups summaries={summaries} />
-              </>
-            )
-          }
-        </QueryContent>
-      </ScrollContent>
+      <GroupedList
+        query={query}
+        getKey={({ schedule }) => schedule.id}
+        getGroupTitle={({ schedule }) => CATEGORIES[schedule.category].label}
+        getGroupColor={({ schedule }) => categoryColors[schedule.category]}
+        renderRecord={(summary) => <SessionCard summary={summary} />}
+        header={
+          query.isSuccess && query.data.length > 0 ? (
+            <>
+              <ReminderBanner />
+              <BreakButtons schedules={query.data.map(({ schedule }) => schedule)} />
+            </>
+          ) : null
+        }
+        emptyState={<EmptySessions />}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -43,7 +43,7 @@ function CategoryRow({ total: { category, sessionCount, minutes }, maxMinutes })
   );
 }
 
-export function CategoryTable({ stats }) {
+export const CategoryTable = memo(function CategoryTable({ stats }) {
   const today = useCurrentDate();
   const [isAllTime, setIsAllTime] = useState(false);
   const allTimeQuery = useAllTimeCategoryTotals({ enabled: isAllTime });
@@ -90,7 +90,7 @@ export function CategoryTable({ stats }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   name: { flex: 1, gap: spacing.xs },

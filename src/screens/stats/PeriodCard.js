@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -19,7 +20,7 @@ function describeChange({ changePercent, isInProgress, period: { unit } }) {
 }
 
 /** `firstDate` is the first date with a completion; there is nothing to see before it. */
-export function PeriodCard({ stats, firstDate, onStep }) {
+export const PeriodCard = memo(function PeriodCard({ stats, firstDate, onStep }) {
   const today = useCurrentDate();
   const { period, minutes, sessionCount, doneCount, plannedCount, changePercent } = stats;
   return (
@@ -52,7 +53,7 @@ export function PeriodCard({ stats, firstDate, onStep }) {
       <BarChart bars={stats.bars} unit={period.unit} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingTop: spacing.xs, gap: 0 },

@@ -9,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { ItemSummary } from '../../components/ItemSummary';
+import { BelowFold } from '../../components/layout/BelowFold';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
@@ -85,16 +86,18 @@ export function StatsScreen({ navigation }) {
           onChange={selectUnit}
         />
         <PeriodCard stats={periodQuery.data} firstDate={overview.firstDate} onStep={stepPeriod} />
-        <CategoryTable stats={periodQuery.data} />
-        <Card aria-label="History" onPress={() => navigation.navigate('History')}>
-          <ItemSummary
-            tile={<IconTile icon="history" color={colors.accent} />}
-            title="History"
-            details="See or fix any session you logged"
-            trailing={<Icon name="chevron-right" />}
-          />
-        </Card>
-        <Insights overview={overview} />
+        <BelowFold>
+          <CategoryTable stats={periodQuery.data} />
+          <Card aria-label="History" onPress={() => navigation.navigate('History')}>
+            <ItemSummary
+              tile={<IconTile icon="history" color={colors.accent} />}
+              title="History"
+              details="See or fix any session you logged"
+              trailing={<Icon name="chevron-right" />}
+            />
+          </Card>
+          <Insights overview={overview} />
+        </BelowFold>
       </>
     );
   }

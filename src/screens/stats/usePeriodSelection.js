@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useSettings } from '../../features/settings/settingsHooks';
 import { getPeriod } from '../../features/stats/periods';
@@ -12,11 +12,15 @@ export function usePeriodSelection() {
   const [unit, selectUnit] = useState('week');
   const [pastDate, setPastDate] = useState(null);
   const period = getPeriod(unit, pastDate ?? today, weekStart);
+  const { firstDate, lastDate } = period;
 
-  function stepPeriod(direction) {
-    const date = addDays(direction < 0 ? period.firstDate : period.lastDate, direction);
-    setPastDate(getPeriod(unit, date, weekStart).lastDate < today ? date : null);
-  }
+  const stepPeriod = useCallback(
+    (direction) => {
+      const date = addDays(direction < 0 ? firstDate : lastDate, direction);
+      setPastDate(getPeriod(unit, date, weekStart).lastDate < today ? date : null);
+    },
+    [firstDate, lastDate, unit, weekStart, today],
+  );
 
   return { period, selectUnit, stepPeriod };
 }

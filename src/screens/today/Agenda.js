@@ -1,12 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { CompletionCard } from '../../components/CompletionCard';
 import { useLogPlannedMinutes } from '../../features/occurrences/occurrenceHooks';
 import { OccurrenceRow } from './OccurrenceRow';
 import { SummaryCard } from './SummaryCard';
 
-export function Agenda({ agenda, trainingStreak, onOpenOccurrence }) {
-  const navigation = useNavigation();
+export const Agenda = memo(function Agenda({ agenda, trainingStreak, onOpenOccurrence }) {
   const logPlannedMinutes = useLogPlannedMinutes();
   return (
     <>
@@ -15,16 +14,13 @@ export function Agenda({ agenda, trainingStreak, onOpenOccurrence }) {
         <OccurrenceRow
           key={`${occurrence.schedule.id} ${occurrence.date}`}
           occurrence={occurrence}
-          onOpenDetail={() =>
-            navigation.navigate('SessionDetail', { scheduleId: occurrence.schedule.id })
-          }
-          onOpenSheet={() => onOpenOccurrence(occurrence)}
-          onLogPlannedMinutes={() => logPlannedMinutes(occurrence)}
+          onOpenSheet={onOpenOccurrence}
+          onLogPlannedMinutes={logPlannedMinutes}
         />
       ))}
       {agenda.quickLogs.map((completion) => (
-        <CompletionCard key={completion.id} completion={completion} />
+        <CompletionCard key={completion.id} {...completion} />
       ))}
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -15,23 +16,22 @@ function getMarker({ doneMinutes, occurrences }) {
   return occurrences.some(({ status }) => status === 'missed') ? 'missed' : null;
 }
 
-function StripDay({ agenda, isSelected, onPress }) {
-  const marker = getMarker(agenda);
+const StripDay = memo(function StripDay({ date, marker, isSelected, onSelect }) {
   return (
     <DayButton
       role="radio"
       aria-checked={isSelected}
-      aria-label={[formatLongDate(agenda.date), MARKER_LABELS[marker]].filter(Boolean).join(': ')}
-      onPress={onPress}
+      aria-label={[formatLongDate(date), MARKER_LABELS[marker]].filter(Boolean).join(': ')}
+      onPress={() => onSelect(date)}
     >
       <AppText variant="label" color={isSelected && colors.text} isCompact style={styles.weekday}>
-        {formatDate(agenda.date, 'EEEEE')}
+        {formatDate(date, 'EEEEE')}
       </AppText>
-      <DayCircle text={getMonthDay(agenda.date)} isSelected={isSelected} />
+      <DayCircle text={getMonthDay(date)} isSelected={isSelected} />
       <View collapsable={false} style={[styles.marker, styles[marker]]} />
     </DayButton>
   );
-}
+});
 
 export function DayStrip({ agendas, selectedDate, onSelect }) {
   return (
@@ -39,9 +39,10 @@ export function DayStrip({ agendas, selectedDate, onSelect }) {
       {agendas.map((agenda) => (
         <StripDay
           key={agenda.date}
-          agenda={agenda}
+          date={agenda.date}
+          marker={getMarker(agenda)}
           isSelected={agenda.date === selectedDate}
-          onPress={() => onSelect(agenda.date)}
+          onSelect={onSelect}
         />
       ))}
     </DayGrid>

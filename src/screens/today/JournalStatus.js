@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -12,7 +13,7 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatCount } from '../../lib/formatText';
 import { colors, spacing } from '../../theme/tokens';
 
-export function JournalStatus({ isWritten, streak, goalForToday }) {
+export const JournalStatus = memo(function JournalStatus({ isWritten, streak, goalForToday }) {
   const navigation = useNavigation();
   const today = useCurrentDate();
   return (
@@ -47,7 +48,7 @@ export function JournalStatus({ isWritten, streak, goalForToday }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md },

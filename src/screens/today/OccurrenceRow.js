@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
@@ -26,13 +28,21 @@ function describeOccurrence({ schedule, status, completion }, is24Hour) {
   );
 }
 
-export function OccurrenceRow({ occurrence, onOpenDetail, onOpenSheet, onLogPlannedMinutes }) {
-  const { status, streak } = occurrence;
-  const { title, category } = occurrence.completion ?? occurrence.schedule;
+export const OccurrenceRow = memo(function OccurrenceRow({
+  occurrence,
+  onOpenSheet,
+  onLogPlannedMinutes,
+}) {
+  const navigation = useNavigation();
+  const { schedule, status, streak } = occurrence;
+  const { title, category } = occurrence.completion ?? schedule;
   const is24Hour = useIs24Hour();
   return (
     <Card style={styles.card}>
-      <Touchable style={styles.summary} onPress={onOpenDetail}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => navigation.navigate('SessionDetail', { scheduleId: schedule.id })}
+      >
         <ItemSummary tile={<CategoryTile category={category} />} title={title}>
           <Row gap={spacing.sm} isWrapping>
             <AppText variant="secondary">{describeOccurrence(occurrence, is24Hour)}</AppText>
@@ -43,12 +53,12 @@ export function OccurrenceRow({ occurrence, onOpenDetail, onOpenSheet, onLogPlan
       <CheckButton
         title={title}
         status={status}
-        onPress={onOpenSheet}
-        onLogPlannedMinutes={onLogPlannedMinutes}
+        onPress={() => onOpenSheet(occurrence)}
+        onLogPlannedMinutes={() => onLogPlannedMinutes(occurrence)}
       />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md },

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -8,6 +8,8 @@ import { Row } from '../../components/layout/Row';
 import { ProgressRing } from '../../components/ProgressRing';
 import { formatCount, formatMinutes, formatNumber } from '../../lib/formatText';
 import { colors, spacing } from '../../theme/tokens';
+
+const MIN_TEXT_WIDTH = 90;
 
 function getHeadline({ doneCount, plannedCount, quickLogs, occurrences }) {
   if (plannedCount === 0) {
@@ -29,6 +31,7 @@ function describeMinutes({ doneMinutes, plannedMinutes }) {
 
 export function SummaryCard({ agenda, trainingStreak }) {
   const { doneCount, plannedCount, doneMinutes } = agenda;
+  const { fontScale } = useWindowDimensions();
   const hasPlan = plannedCount > 0;
   return (
     <Card>
@@ -51,7 +54,7 @@ export function SummaryCard({ agenda, trainingStreak }) {
             <Icon name={doneMinutes > 0 ? 'check' : 'sleep'} size={26} color={colors.text} />
           )}
         </ProgressRing>
-        <View style={styles.text}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           <AppText variant="rowTitle">{getHeadline(agenda)}</AppText>
           <AppText variant="secondary">{describeMinutes(agenda)}</AppText>
         </View>
@@ -63,7 +66,7 @@ export function SummaryCard({ agenda, trainingStreak }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', rowGap: spacing.sm },
-  text: { flexGrow: 1, flexBasis: 90 },
+  text: { flexGrow: 1 },
   count: { fontSize: 23 },
   longCount: { fontSize: 18 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/layout/Screen';
+import { useIsNarrow } from '../../components/layout/screenSize';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { OccurrenceSheet } from '../../components/occurrences/OccurrenceSheet';
@@ -41,11 +42,19 @@ function useSelectionReset(navigation) {
 
 export function TodayScreen({ navigation, route }) {
   const today = useCurrentDate();
+  const isNarrow = useIsNarrow();
   const query = useToday();
   useSelectionReset(navigation);
   // A route parameter, so that navigating here from a reminder closes the sheet.
   const openOccurrence = route.params?.openOccurrence;
-  const setOpenOccurrence = (occurrence) => navigation.setParams({ openOccurrence: occurrence });
+  const setOpenOccurrence = useCallback(
+    (occurrence) => navigation.setParams({ openOccurrence: occurrence }),
+    [navigation],
+  );
+  const selectDate = useCallback(
+    (date) => navigation.setParams({ date, selectedOn: today }),
+    [navigation, today],
+  );
 
   const agenda = query.data && findSelectedAgenda(query.data, route.params);
   const date = agenda?.date ?? today;
@@ -69,11 +78,7 @@ export function TodayScreen({ navigation, route }) {
         <QueryContent query={query}>
           {({ agendas, schedules, trainingStreak, journal, firstHistoryDate }) => (
             <>
-              <DayStrip
-                agendas={agendas}
-                selectedDate={date}
-                onSelect={(nextDate) => navigation.setParams({ date: nextDate, selectedOn: today })}
-              />
+              <DayStrip agendas={agendas} selectedDate={date} onSelect={selectDate} />
               <ReminderBanner />
               <BreakNotice schedules={schedules} />
               {hasRows ? (
@@ -103,6 +108,7 @@ export function TodayScreen({ navigation, route }) {
           label="Quick log"
           icon="plus"
           isRound
+          isSmall={isNarrow}
           style={styles.floatingButton}
           onPress={openQuickLog}
         />

@@ -5,21 +5,31 @@ import { QueryContent } from '../QueryContent';
 import { SectionLabel } from '../SectionLabel';
 import { useContentStyle } from './useContentStyle';
 
+const NO_RECORDS = [];
+
 /**
- * A virtualized list over a paged query. A label precedes each record whose `getGroupTitle` differs
- * from that of the record before it.
+ * A virtualized list of `query.data`, which loads further pages if the query has them. A label
+ * precedes each record whose `getGroupTitle` differs from that of the record before it.
  */
-export function PagedList({ query, getGroupTitle, renderRecord, header, emptyState }) {
-  const records = query.data ?? [];
+export function GroupedList({
+  query,
+  getKey,
+  getGroupTitle,
+  getGroupColor,
+  renderRecord,
+  header,
+  emptyState,
+}) {
+  const records = query.isSuccess ? query.data : NO_RECORDS;
   // Read during render: TanStack Query re-renders only for the result properties that were read.
-  const canFetchNextPage = !query.isFetching && query.hasNextPage && !query.isError;
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.isError;
 
   function renderItem({ item, index }) {
     const title = getGroupTitle(item);
     const isFirstOfGroup = index === 0 || title !== getGroupTitle(records[index - 1]);
     return (
       <View style={styles.group}>
-        {isFirstOfGroup && <SectionLabel>{title}</SectionLabel>}
+        {isFirstOfGroup && <SectionLabel color={getGroupColor?.(item)}>{title}</SectionLabel>}
         {renderRecord(item)}
       </View>
     );
@@ -33,10 +43,11 @@ export function PagedList({ query, getGroupTitle, renderRecord, header, emptySta
 
   return (
     <FlatList
-      data={query.isError ? [] : records}
+      data={records}
+      keyExtractor={getKey}
       renderItem={renderItem}
       initialNumToRender={7}
-      windowSize={7}
+      windowSize={5}
       onEndReached={fetchNextPage}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.group}
