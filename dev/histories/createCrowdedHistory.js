@@ -15,7 +15,7 @@ const UNBROKEN_TITLE = 'W'.repeat(60);
 function createText(length) {
   // Ends on a whole word, so that a cut-off word in a screenshot always means a layout fault.
   const text = LONG_SENTENCE.repeat(40);
-  return text.slice(0, text.lastIndexOf(' ', length));
+  return text.slice(0, text.lastIndexOf(' ', length)).padEnd(length, '!');
 }
 
 /** Every limit at once: 15 sessions a day, the longest texts and six-digit totals. */

@@ -28,11 +28,11 @@ export function ItemSummary({
   if (isLargeText) {
     return (
       <View style={styles.stack}>
+        {text}
         <Row isSpread>
           {tile}
           {trailing}
         </Row>
-        {text}
       </View>
     );
   }
@@ -48,5 +48,6 @@ export function ItemSummary({
 const styles = StyleSheet.create({
   text: { gap: 1 },
   inlineText: { flex: 1 },
-  stack: { gap: spacing.sm },
+  // Reversed, so that a screen reader still begins with the title.
+  stack: { flexDirection: 'column-reverse', gap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { Touchable } from '../Touchable';
 import { useFieldColor } from './useFieldColor';
 
 /** A radio button when `isSelected` is given, and otherwise a plain button. */
-export function Chip({ label, icon, iconColor, isSelected, style, ...props }) {
+export function Chip({ label, icon, iconColor, isSelected, numberOfLines, style, ...props }) {
   const backgroundColor = useFieldColor();
   return (
     <Touchable
@@ -23,7 +23,12 @@ export function Chip({ label, icon, iconColor, isSelected, style, ...props }) {
       {...props}
     >
       {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <AppText variant="secondary" color={isSelected && colors.text} style={styles.label}>
+      <AppText
+        variant="secondary"
+        color={isSelected && colors.text}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

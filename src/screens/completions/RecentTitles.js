@@ -21,6 +21,7 @@ export function RecentTitles({ onSelect }) {
             label={suggestion.title}
             icon={CATEGORIES[suggestion.category].icon}
             iconColor={categoryColors[suggestion.category]}
+            numberOfLines={1}
             style={styles.chip}
             onPress={() => onSelect(suggestion)}
           />

@@ -19,5 +19,5 @@ export const PERMISSION_DENIED = { permission: 'denied' };
 
 export const READ_ERROR_TEXT = "Couldn't load this";
 export const WRITE_ERROR_TEXT = "Couldn't save, try again";
-export const FIELD_ERROR_TEXT = 'Not saved yet.';
+export const FIELD_ERROR_TEXT = /^Not saved yet\./;
 export const DISCARD_TEXT = 'Discard your changes?';
