@@ -71,7 +71,7 @@ export function Sheet({ label, header, hasUnsavedInput = false, onClose, childre
           >
             <SheetScrollView>
               <View style={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}>
-                <Row gap={spacing.xs}>
+                <Row gap={spacing.xs} style={styles.headerRow}>
                   <View style={styles.header}>{header}</View>
                   <IconButton icon="close" label="Close" onPress={requestClose} />
                 </Row>
@@ -114,5 +114,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inactive,
   },
   content: { paddingHorizontal: spacing.lg, gap: spacing.md },
+  headerRow: { alignItems: 'flex-start' },
   header: { flex: 1 },
 });

@@ -75,12 +75,7 @@ export function GoalEditorScreen({ navigation, route }) {
       saveLabel="Save goal"
       onSave={submitForm}
     >
-      <TextField
-        control={control}
-        name="title"
-        label="Title"
-        placeholder="What are you going for?"
-      />
+      <TextField control={control} name="title" label="Title" placeholder="Name your goal" />
       <CategoryField control={control} />
       <TargetFields control={control} />
       {discardDialog}

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/forms/Chip';
-import { Row } from '../../components/layout/Row';
-import { colors, spacing } from '../../theme/tokens';
+import { ChipScroller } from '../../components/forms/ChipScroller';
+import { colors } from '../../theme/tokens';
 
 export function BreakButtons({ schedules }) {
   const navigation = useNavigation();
   const activeSchedules = schedules.filter(({ paused }) => !paused);
   const pausedSchedules = schedules.filter(({ paused }) => paused);
   return (
-    <Row gap={spacing.sm} isWrapping style={styles.row}>
+    <ChipScroller>
       {activeSchedules.length > 0 && (
         <Chip
           label="Take a break"
@@ -27,10 +26,6 @@ export function BreakButtons({ schedules }) {
           onPress={() => navigation.navigate('Resume', { schedules: pausedSchedules })}
         />
       )}
-    </Row>
+    </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { rowGap: spacing.sm },
-});

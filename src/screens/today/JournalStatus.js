@@ -26,7 +26,7 @@ export const JournalStatus = memo(function JournalStatus({ isWritten, streak, go
             {streak > 0 ? (
               <StreakBadge name="Writing streak" count={streak} text={formatCount(streak, 'day')} />
             ) : (
-              <AppText variant="secondary">Start a streak</AppText>
+              <AppText variant="secondary">No streak</AppText>
             )}
           </View>
           <Button

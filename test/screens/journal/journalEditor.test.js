@@ -151,7 +151,7 @@ describe('a draft', () => {
     await app.restartApp();
 
     expect(screen.getByRole('button', { name: 'Write today' })).toBeOnTheScreen();
-    expect(screen.getByText('Start a streak')).toBeOnTheScreen();
+    expect(screen.getByText('No streak')).toBeOnTheScreen();
   });
 
   test('stays open on "Keep editing"', async () => {
