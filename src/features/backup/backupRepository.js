@@ -64,6 +64,11 @@ const JSON_VALUE_SQL = {
   celebrated: "json(iif(celebrated, 'true', 'false'))",
 };
 
+/** The column that stores a field which is otherwise generated, and the SQL for its value. */
+const SOURCE_COLUMNS = {
+  occurrenceDate: { name: 'day', valueSql: "unixepoch(value ->> 'occurrenceDate') / 86400" },
+};
+
 /** Returns every record, in arrays keyed by table name. */
 export async function listAllRecords(connection) {
   const records = {};
@@ -84,8 +89,9 @@ export async function insertRecords(connection, records, onProgress) {
   const totalCount = tables.reduce((count, table) => count + records[table].length, 0);
   let insertedCount = 0;
   for (const table of tables) {
-    const columns = COLUMNS_BY_TABLE[table];
-    const values = columns.map((column) => `value ->> '${column}'`);
+    const fields = COLUMNS_BY_TABLE[table];
+    const columns = fields.map((field) => SOURCE_COLUMNS[field]?.name ?? field);
+    const values = fields.map((field) => SOURCE_COLUMNS[field]?.valueSql ?? `value ->> '${field}'`);
     for (let index = 0; index < records[table].length; index += INSERT_BATCH_SIZE) {
       const batch = records[table].slice(index, index + INSERT_BATCH_SIZE);
       await connection.runAsync(

@@ -5,13 +5,17 @@ import { insertRow, selectJson, updateRow } from '../../lib/database/statements'
 const COLUMNS = 'id, scheduleId, category, title, occurrenceDate, minutes, note, completedAt';
 const SUGGESTION_SCAN_LIMIT = 60;
 
+function toRow({ occurrenceDate, ...values }) {
+  return occurrenceDate ? { ...values, day: toDay(occurrenceDate) } : values;
+}
+
 /** Returns the new id, or null when the occurrence already has a completion. */
 export async function createCompletion(connection, values, { timestamp, createId }) {
   const id = createId();
   const { changes } = await insertRow(
     connection,
     'completions',
-    { ...values, id, completedAt: timestamp },
+    { ...toRow(values), id, completedAt: timestamp },
     'ON CONFLICT (scheduleId, day) DO NOTHING',
   );
   return changes > 0 ? id : null;
@@ -19,11 +23,11 @@ export async function createCompletion(connection, values, { timestamp, createId
 
 /** Puts a deleted completion back, unless its occurrence has been logged again since. */
 export async function restoreCompletion(connection, completion) {
-  await insertRow(connection, 'completions', completion, 'ON CONFLICT DO NOTHING');
+  await insertRow(connection, 'completions', toRow(completion), 'ON CONFLICT DO NOTHING');
 }
 
 export async function updateCompletion(connection, { id, ...changes }) {
-  await updateRow(connection, 'completions', id, changes);
+  await updateRow(connection, 'completions', id, toRow(changes));
 }
 
 export async function deleteCompletion(connection, id) {

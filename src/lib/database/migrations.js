@@ -53,11 +53,13 @@ CREATE TABLE completions (
   scheduleId TEXT REFERENCES schedules (id) ON DELETE SET NULL,
   category TEXT NOT NULL ${CATEGORY_CHECK},
   title TEXT NOT NULL CHECK (length(title) BETWEEN 1 AND 60),
-  occurrenceDate TEXT NOT NULL CHECK (occurrenceDate IS date(occurrenceDate)),
+  -- The date is generated from the day, because SQLite treats no index on a generated column as
+  -- covering, and whole-history scans read the day.
+  day INTEGER NOT NULL CHECK (day >= 0),
   minutes INTEGER NOT NULL CHECK (minutes BETWEEN 1 AND 600),
   note TEXT CHECK (length(note) <= 500),
   completedAt TEXT NOT NULL,
-  day INTEGER GENERATED ALWAYS AS (unixepoch(occurrenceDate) / 86400) STORED,
+  occurrenceDate TEXT GENERATED ALWAYS AS (date(day * 86400, 'unixepoch')) STORED,
   UNIQUE (scheduleId, day)
 ) STRICT;
 CREATE INDEX completionsByDay ON completions (day, minutes);

@@ -48,7 +48,7 @@ test.each([
 });
 
 test.each([
-  ['completions', "occurrenceDate = '2027-03-02'"],
+  ['completions', "day = unixepoch('2027-03-02') / 86400"],
   ['journalEntries', "date = '2027-03-16'"],
 ])('a unique constraint of %s rejects a second row with %s', async (table, assignments) => {
   await expect(updateFirstRow(table, assignments)).rejects.toThrow('UNIQUE constraint failed');
