@@ -61,7 +61,7 @@ export function createNotifier() {
     }
   }
 
-  async function schedule(id, fireDate, title, body, { canMarkDone = false } = {}) {
+  async function scheduleNotification(id, fireDate, title, body, { canMarkDone = false } = {}) {
     await ensureRegistered();
     return Notifications.scheduleNotificationAsync({
       identifier: id,
@@ -79,7 +79,7 @@ export function createNotifier() {
     });
   }
 
-  function cancel(osId) {
+  function cancelNotification(osId) {
     return Notifications.cancelScheduledNotificationAsync(osId);
   }
 
@@ -136,8 +136,8 @@ export function createNotifier() {
   }
 
   return {
-    schedule,
-    cancel,
+    schedule: scheduleNotification,
+    cancel: cancelNotification,
     cancelAll,
     dismissAll,
     getPermissionStatus,

@@ -10,10 +10,10 @@ import { createModel } from './oracle';
 const FIRST_TODAY = '2027-02-20';
 const SEED = 20270301;
 
-const integer = (min, max) => fc.integer({ min, max });
+const generateInteger = (min, max) => fc.integer({ min, max });
 
 /** Always has every key, and a prototype. */
-const record = (arbitraries) => fc.record(arbitraries, { noNullPrototype: true });
+const generateRecord = (arbitraries) => fc.record(arbitraries, { noNullPrototype: true });
 
 const text = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 20 }),
@@ -22,34 +22,34 @@ const text = fc.oneof(
 const title = text.filter((value) => /[^\s\0]/.test(value));
 const category = fc.constantFrom(...CATEGORY_IDS);
 const time = fc.constantFrom('00:00', '00:15', '02:30', '08:00', '17:00', '23:59');
-const index = integer(0, 5);
-const daysAgo = fc.oneof(integer(0, 1), integer(0, 7));
-const minutes = integer(1, 600);
+const index = generateInteger(0, 5);
+const daysAgo = fc.oneof(generateInteger(0, 1), generateInteger(0, 7));
+const minutes = generateInteger(1, 600);
 
 const scheduleParameters = {
-  startOffset: integer(-20, 5),
-  form: record({
+  startOffset: generateInteger(-20, 5),
+  form: generateRecord({
     title,
     category,
     plannedMinutes: minutes.map(String),
     recurrence: fc.constantFrom('daily', 'daily', 'weekly', 'monthly'),
-    weekdays: fc.uniqueArray(integer(0, 6), { minLength: 1 }),
-    monthDay: fc.oneof(integer(1, 31), integer(28, 31)),
+    weekdays: fc.uniqueArray(generateInteger(0, 6), { minLength: 1 }),
+    monthDay: fc.oneof(generateInteger(1, 31), generateInteger(28, 31)),
     reminderOn: fc.boolean(),
     reminderTime: time,
     reminderOffsetMin: fc.constantFrom(0, 15, 30, 60),
   }),
 };
 
-const settings = record({
+const settings = generateRecord({
   soundOn: fc.boolean(),
   journalReminderOn: fc.boolean(),
   journalReminderTime: time,
-  weekStart: integer(0, 1),
+  weekStart: generateInteger(0, 1),
 });
 
 function defineAction(name, weight, parameters) {
-  return { weight, arbitrary: record({ name: fc.constant(name), ...parameters }) };
+  return { weight, arbitrary: generateRecord({ name: fc.constant(name), ...parameters }) };
 }
 
 const addScheduleAction = defineAction('addSchedule', 2, scheduleParameters);
@@ -58,7 +58,11 @@ const action = fc.oneof(
   addScheduleAction,
   defineAction('editSchedule', 4, { index, ...scheduleParameters }),
   defineAction('removeSchedule', 1, { index }),
-  defineAction('pauseSchedule', 2, { index, daysAgo, returnOffset: fc.option(integer(1, 45)) }),
+  defineAction('pauseSchedule', 2, {
+    index,
+    daysAgo,
+    returnOffset: fc.option(generateInteger(1, 45)),
+  }),
   defineAction('resumeSchedule', 3, { index }),
   defineAction('toggleSkip', 3, { index, daysAgo }),
   defineAction('completeSchedule', 6, { index, daysAgo, minutes }),
@@ -76,12 +80,15 @@ const action = fc.oneof(
     minutes,
     targetType: fc.constantFrom('none', 'sessions', 'minutes'),
   }),
-  defineAction('moveGoal', 2, { index, progress: fc.oneof(integer(0, 100), fc.constant(100)) }),
+  defineAction('moveGoal', 2, {
+    index,
+    progress: fc.oneof(generateInteger(0, 100), fc.constant(100)),
+  }),
   defineAction('removeGoal', 1, { index }),
   defineAction('changeSettings', 1, { settings }),
   // A step back is travel west across the date line.
   defineAction('changeDay', 7, { dayCount: fc.constantFrom(1, 1, 1, -1, -1, 2, 9, 40) }),
-  defineAction('trainDaily', 1, { dayCount: integer(2, 45), minutes }),
+  defineAction('trainDaily', 1, { dayCount: generateInteger(2, 45), minutes }),
 );
 
 const actionSequence = fc

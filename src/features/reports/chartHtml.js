@@ -2,7 +2,7 @@ import { getMonthDay } from '../../lib/calendarDate';
 import { formatDate } from '../../lib/formatDate';
 import { formatCount, formatNumber } from '../../lib/formatText';
 import { printColors } from '../../theme/printTokens';
-import { formatChange } from './reportLabels';
+import { formatChange } from '../stats/periods';
 import { buildSectionHeading } from './sharedHtml';
 
 const CHART_TITLES = { week: 'Minutes per day', month: 'Minutes per week' };

@@ -33,19 +33,6 @@ export function formatDuration(totalMinutes) {
   return minutes === 0 ? hoursText : `${hoursText} ${formatMinutes(minutes)}`;
 }
 
-/** "+12% on the week before", or null when `changePercent` is null. */
-export function formatChange({ changePercent, period, isInProgress }) {
-  if (changePercent === null) {
-    return null;
-  }
-  const comparison = isInProgress ? `this point last ${period.unit}` : `the ${period.unit} before`;
-  if (changePercent === 0) {
-    return `Level with ${comparison}`;
-  }
-  const sign = changePercent > 0 ? '+' : '−';
-  return `${sign}${formatNumber(Math.abs(changePercent))}% on ${comparison}`;
-}
-
 /** "150 of 300 minutes logged", or null for a goal without a target. */
 export function formatGoalTarget({ targetType, targetValue, loggedValue }) {
   if (targetType === 'none') {

@@ -9,6 +9,7 @@ import {
   listDates,
 } from '../../lib/calendarDate';
 import { formatDateRange, formatMonth } from '../../lib/formatDate';
+import { formatNumber } from '../../lib/formatText';
 
 /** Returns the week or month (`unit`) that contains `date`, as `{ unit, firstDate, lastDate }`. */
 export function getPeriod(unit, date, weekStart) {
@@ -54,4 +55,17 @@ export function formatPeriod({ unit, firstDate, lastDate }, today) {
   return unit === 'month'
     ? formatMonth(getMonth(firstDate))
     : formatDateRange(firstDate, lastDate, today);
+}
+
+/** "+12% on the week before", or null when `changePercent` is null. */
+export function formatChange({ changePercent, period, isInProgress }) {
+  if (changePercent === null) {
+    return null;
+  }
+  const comparison = isInProgress ? `this point last ${period.unit}` : `the ${period.unit} before`;
+  if (changePercent === 0) {
+    return `Level with ${comparison}`;
+  }
+  const sign = changePercent > 0 ? '+' : '−';
+  return `${sign}${formatNumber(Math.abs(changePercent))}% on ${comparison}`;
 }

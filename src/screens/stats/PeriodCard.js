@@ -4,20 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
-import { formatPeriod } from '../../features/stats/periods';
+import { formatChange, formatPeriod } from '../../features/stats/periods';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { formatCount, formatMinutes, formatNumber, joinDetails } from '../../lib/formatText';
 import { colors, spacing } from '../../theme/tokens';
 import { BarChart } from './BarChart';
-
-function describeChange({ changePercent, isInProgress, period: { unit } }) {
-  const comparison = isInProgress ? `this point last ${unit}` : `the ${unit} before`;
-  if (changePercent === 0) {
-    return `Level with ${comparison}`;
-  }
-  const sign = changePercent > 0 ? '+' : '−';
-  return `${sign}${formatNumber(Math.abs(changePercent))}% on ${comparison}`;
-}
 
 /** `firstDate` is the first date with a completion; there is nothing to see before it. */
 export const PeriodCard = memo(function PeriodCard({ stats, firstDate, onStep }) {
@@ -46,7 +37,7 @@ export const PeriodCard = memo(function PeriodCard({ stats, firstDate, onStep })
         </AppText>
         {changePercent !== null && (
           <AppText variant="secondary" color={changePercent > 0 && colors.success} isCentered>
-            {describeChange(stats)}
+            {formatChange(stats)}
           </AppText>
         )}
       </View>

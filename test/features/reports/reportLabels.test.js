@@ -1,9 +1,9 @@
 import {
-  formatChange,
   formatDuration,
   formatGoalTarget,
   formatReportPeriod,
 } from '../../../src/features/reports/reportLabels';
+import { formatChange } from '../../../src/features/stats/periods';
 
 test.each([
   ['month', '2027-03-01', '2027-03-31', 'March 2027'],
