@@ -65,6 +65,7 @@ CREATE TABLE completions (
 CREATE INDEX completionsByDay ON completions (day, minutes);
 CREATE INDEX completionsByCategory ON completions (category, day, minutes);
 CREATE INDEX completionsByMinutes ON completions (minutes DESC, day);
+CREATE INDEX completionsBySchedule ON completions (scheduleId, minutes);
 
 CREATE TABLE journalEntries (
   id TEXT PRIMARY KEY,
