@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { useSyncExternalStore } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../src/components/AppText';
@@ -11,12 +11,26 @@ import { Touchable } from '../../src/components/Touchable';
 import { spacing } from '../../src/theme/tokens';
 import { SCENARIOS } from './scenarios';
 
+const DEBOUNCE_MS = 100;
 const SCENARIO_OPTIONS = Object.entries(SCENARIOS).map(([value, { label }]) => ({ value, label }));
 const PERMISSION_OPTIONS = [
   { value: 'granted', label: 'Granted' },
   { value: 'denied', label: 'Denied' },
   { value: 'undetermined', label: 'Not asked' },
 ];
+
+/** A rebuild changes the state once per reminder. One render afterwards keeps the app responsive. */
+function useNotifierState(notifier) {
+  const [state, setState] = useState(notifier.getState);
+  useEffect(() => {
+    let timeout;
+    return notifier.subscribeToState(() => {
+      clearTimeout(timeout);
+      timeout = setTimeout(() => startTransition(() => setState(notifier.getState())), DEBOUNCE_MS);
+    });
+  }, [notifier]);
+  return state;
+}
 
 function PendingReminder({ reminder: { id, title, fireDate, canMarkDone }, notifier }) {
   return (
@@ -45,10 +59,7 @@ function openScenario(scenario) {
 
 export function PreviewControls({ preview }) {
   const { scenario, notifier, faults, setPermission, resetDatabase } = preview;
-  const { permission, pendingReminders } = useSyncExternalStore(
-    notifier.subscribeToState,
-    notifier.getState,
-  );
+  const { permission, pendingReminders } = useNotifierState(notifier);
   return (
     <View role="complementary" aria-label="Preview controls" style={styles.panel}>
       <AppText variant="figure">Preview controls</AppText>
@@ -80,7 +91,7 @@ export function PreviewControls({ preview }) {
       <AppText variant="label">Pending reminders: {pendingReminders.length} (click to tap)</AppText>
       <ScrollView>
         {pendingReminders.map((reminder) => (
-          <PendingReminder key={reminder.osId} reminder={reminder} notifier={notifier} />
+          <PendingReminder key={reminder.id} reminder={reminder} notifier={notifier} />
         ))}
       </ScrollView>
     </View>
