@@ -14,7 +14,7 @@ function announceFirstError(errors) {
  */
 export function useValidatedForm({ schema, defaultValues, saveValues, onSaved }) {
   const form = useForm({ resolver: valibotResolver(schema), defaultValues });
-  // A ref, because a second tap can arrive before the disabled button has rendered.
+  // A ref, because a second tap can arrive before a state change has rendered.
   const isLockedRef = useRef(false);
 
   async function saveOnce(values) {

@@ -47,8 +47,10 @@ let listViolatedRules;
 beforeAll(() => {
   listViolatedRules = lintFiles({
     ...Object.fromEntries([...ALLOWED_IMPORTS, ...FORBIDDEN_IMPORTS].flatMap(buildSources)),
-    'src/lib/first.js': "import { second } from './second'; export const first = () => second;",
-    'src/lib/second.js': "import { first } from './first'; export const second = () => first;",
+    'src/lib/first.js':
+      "import { getSecond } from './second'; export const getFirst = () => getSecond;",
+    'src/lib/second.js':
+      "import { getFirst } from './first'; export const getSecond = () => getFirst;",
   });
 });
 
